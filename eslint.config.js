@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const UI_DIRECTORIES = ['assets', 'constants', 'context', 'hooks', 'utils'];
 
