@@ -82,7 +82,10 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
-            { regex: '^(?!\\./|date-fns/|yup$)', message: 'domain/ uses only date-fns and yup.' },
+            {
+              regex: '^(?!\\./|date-fns/|unicode-segmenter/|yup$)',
+              message: 'domain/ imports no React, Redux or native code.',
+            },
           ],
         },
       ],

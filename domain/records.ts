@@ -112,6 +112,7 @@ export interface Settings {
   acknowledgedLevel: number;
   /** The last focus session whose completion summary the user was shown. */
   acknowledgedFocusSessionId: string | null;
+  isNotificationPromptDismissed: boolean;
 }
 
 /** All stored data. Each property is one storage key. */
