@@ -12,7 +12,7 @@ import {
 import { getSampleApp } from './sampleApps';
 import { parseToken } from './screenTime/sampleTokens';
 
-const CORNER_RADIUS_RATIO = 0.225;
+export const ICON_CORNER_RADIUS_RATIO = 0.225;
 const GLYPH_SIZE_RATIO = 0.5;
 
 export function AppIcon({ token, size }: AppIconProps): ReactElement {
@@ -23,7 +23,10 @@ export function AppIcon({ token, size }: AppIconProps): ReactElement {
       colors={gradient}
       start={{ x: 0.2, y: 0 }}
       end={{ x: 0.8, y: 1 }}
-      style={[styles.icon, { width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO }]}
+      style={[
+        styles.icon,
+        { width: size, height: size, borderRadius: size * ICON_CORNER_RADIUS_RATIO },
+      ]}
     >
       <Feather name={glyph} size={size * GLYPH_SIZE_RATIO} color="#FFFFFF" />
     </LinearGradient>

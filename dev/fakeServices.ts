@@ -48,3 +48,17 @@ export function terminateApp(services: FakeServices): void {
   services.notifications.removeAppListeners();
   services.device.removeAppListeners();
 }
+
+/** Deletes the app's data, locks and permissions. The store keeps its purchase. */
+export async function uninstallApp(services: FakeServices): Promise<void> {
+  const { storage, screenTime, notifications } = services;
+  terminateApp(services);
+  storage.clearFaults();
+  storage.values.clear();
+  screenTime.clearFaults();
+  screenTime.revokeAuthorization();
+  screenTime.setState({ authorizationStatus: 'notDetermined' });
+  await screenTime.clearAll();
+  notifications.setPermission('undetermined');
+  await notifications.replaceScheduled([]);
+}

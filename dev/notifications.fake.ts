@@ -75,7 +75,7 @@ export class FakeNotifications implements Notifications {
     this.deliverNotification({
       id: 'shield',
       title: 'Open Thrice to unlock',
-      body: 'Tap to choose an app and spend an unlock.',
+      body: 'Tap here, then choose the app you need.',
       deliverAt: this.clock.getNow(),
     });
   }

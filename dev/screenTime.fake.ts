@@ -36,7 +36,7 @@ export interface ScreenTimeState {
   shieldedTokens: Token[];
 }
 
-export const INITIAL_SCREEN_TIME_STATE: ScreenTimeState = {
+const INITIAL_STATE: ScreenTimeState = {
   authorizationStatus: 'notDetermined',
   authorizationError: null,
   grantNumber: FIRST_GRANT_NUMBER,
@@ -49,7 +49,7 @@ export class FakeScreenTime implements ScreenTime {
   lastInitialTokens: Token[] | null = null;
   readonly monitor: FakeActivityMonitor;
 
-  private state = INITIAL_SCREEN_TIME_STATE;
+  private state = INITIAL_STATE;
   private pickerHandler: PickerHandler = async () => null;
   private failingMethodName: keyof ScreenTime | 'any' | null = null;
   private shouldReportNotDetermined = false;

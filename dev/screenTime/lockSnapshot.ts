@@ -1,5 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
+import { getDateKey } from '@/domain/dateKey';
+import { LIVES_PER_DAY } from '@/domain/dayRecord';
 import type { DateKey, Token } from '@/domain/records';
 import { countTokens, MAX_TOKENS_PER_KIND } from '@/domain/tokens';
 import { findFirstTimeOutside, isWithinRanges } from '@/domain/weekRanges';
@@ -37,7 +37,7 @@ export const EMPTY_SNAPSHOT: LockSnapshot = {
   unlock: null,
   focusSessionEndsAt: null,
   schedules: [],
-  lives: { date: null, livesUsed: 0, livesTotal: 3 },
+  lives: { date: null, livesUsed: 0, livesTotal: LIVES_PER_DAY },
 };
 
 export function getShieldedTokens(snapshot: LockSnapshot, now: Date): Token[] {
@@ -53,8 +53,7 @@ export function getShieldContent(snapshot: LockSnapshot, now: Date): ShieldConte
   if (name !== null) return { kind: 'restriction', name };
 
   const { date, livesUsed, livesTotal } = snapshot.lives;
-  const isCurrentDate = date === lightFormat(now, 'yyyy-MM-dd');
-  const remainingLives = isCurrentDate ? livesTotal - livesUsed : livesTotal;
+  const remainingLives = date === getDateKey(now) ? livesTotal - livesUsed : livesTotal;
   return remainingLives > 0 ? { kind: 'livesRemaining', remainingLives } : { kind: 'noLives' };
 }
 
