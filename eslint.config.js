@@ -9,7 +9,7 @@ const ALLOWED_IMPORTS = {
   components: ['store', 'domain', 'services', ...UI_DIRECTORIES],
   hooks: ['store', 'domain', 'services', ...UI_DIRECTORIES],
   context: ['services'],
-  utils: ['domain', 'services'],
+  utils: ['store', 'domain', 'services'],
   constants: ['domain'],
   store: ['domain', 'services'],
   services: ['domain', 'modules'],
@@ -38,7 +38,10 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.build', 'ios', 'coverage', 'playwright-report']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [

@@ -7,9 +7,10 @@ import { getDayRecord, getRemainingLives } from '@/domain/dayRecord';
 import { findRunningFocusSession } from '@/domain/focusSession';
 import type * as Records from '@/domain/records';
 import { findRestriction } from '@/domain/restriction';
+import type { RuleViolation } from '@/domain/ruleError';
 import { isScheduleActive } from '@/domain/schedule';
 import { canAddSchedule } from '@/domain/scheduleChange';
-import { findActiveUnlock } from '@/domain/unlock';
+import { findActiveUnlock, findUnlockViolation } from '@/domain/unlock';
 import { getWeekSummary } from '@/domain/weekSummary';
 
 import type { RootState } from './createAppStore';
@@ -74,6 +75,16 @@ export const selectCanAddSchedule: Selector<boolean> = (state) =>
 
 export function selectIsUnreadable(state: RootState, name: Records.CollectionName): boolean {
   return state.status.unreadableCollections.includes(name);
+}
+
+/** Returns the rule that forbids unlocking `token`, or null when it is allowed. */
+export function selectUnlockViolation(
+  state: RootState,
+  token: Records.Token,
+): RuleViolation | null {
+  // The native snapshot may hold an active schedule, which would void a paid unlock.
+  if (selectIsUnreadable(state, 'schedules')) return { code: 'schedulesUnreadable' };
+  return findUnlockViolation(selectCollections(state), token, new Date(selectNowMs(state)));
 }
 
 export const selectRestriction = createSelector(

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import type { ButtonAction } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Card } from './Card';
+import { Row } from './Row';
+
+interface BannerProps {
+  title: string;
+  message: string;
+  actions: ButtonAction[];
+}
+
+/** A red notice of a problem, with its remedies. */
+export function Banner({ title, message, actions }: BannerProps): ReactElement {
+  return (
+    <Card isHighlighted accessibilityRole="alert">
+      <Row icon="alert-triangle" title={title} subtitle={message} />
+      <ButtonRow actions={actions} />
+    </Card>
+  );
+}

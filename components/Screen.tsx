@@ -1,0 +1,71 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+
+import { TopGlow } from './artwork/TopGlow';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  glowColor?: string;
+  /** False when the content is a list that scrolls itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  glowColor = colors.accent,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = isAboveTabBar ? 0 : Math.max(insets.bottom - spacing.medium, spacing.tiny);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
+      <TopGlow color={glowColor} />
+      <KeyboardAvoidingView behavior="padding" enabled={!isAboveTabBar} style={styles.fill}>
+        <View style={styles.header}>{header}</View>
+        {isScrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            indicatorStyle="white"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  header: { minHeight: 44, justifyContent: 'center', paddingHorizontal: spacing.screenMargin },
+  content: {
+    flexGrow: 1,
+    gap: spacing.medium,
+    paddingHorizontal: spacing.screenMargin,
+    paddingVertical: spacing.medium,
+  },
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.screenMargin,
+    paddingTop: spacing.tiny,
+    paddingBottom: spacing.medium,
+  },
+});

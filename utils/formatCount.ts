@@ -1,0 +1,14 @@
+import type { TokenCounts } from '@/domain/tokens';
+
+/** Returns `1 app` or `6 apps`. */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** Returns `6 apps`, `1 website` or `6 apps and 1 website`. */
+export function formatTokenCounts({ appCount, websiteCount }: TokenCounts): string {
+  const apps = formatCount(appCount, 'app');
+  const websites = formatCount(websiteCount, 'website');
+  if (websiteCount === 0) return apps;
+  return appCount === 0 ? websites : `${apps} and ${websites}`;
+}
