@@ -1,0 +1,67 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+import { getNextMidnight, parseDateKey } from '@/domain/dateKey';
+import { getTierName, MAX_LEVEL } from '@/domain/focusFire';
+import type { DateKey } from '@/domain/records';
+import { useCountdown } from '@/hooks/useCountdown';
+import { useRegion } from '@/hooks/useRegion';
+import {
+  selectCurrentDate,
+  selectFocusFire,
+  selectRemainingLives,
+  selectRestriction,
+} from '@/store/selectors';
+import { formatCount } from '@/utils/formatCount';
+import { formatDuration } from '@/utils/formatDuration';
+import { formatUpcomingTime } from '@/utils/formatTime';
+
+import { AppText } from '../AppText';
+import { HeartRow } from '../artwork/HeartRow';
+import { DisplayText } from '../DisplayText';
+
+export function LivesBanner(): ReactElement {
+  const region = useRegion();
+  const currentDate = useSelector(selectCurrentDate);
+  const remainingLives = useSelector(selectRemainingLives);
+  const restriction = useSelector(selectRestriction);
+  const { level, tierName } = useSelector(selectFocusFire);
+
+  function getHint(): string | ReactElement {
+    if (remainingLives === 0) return <RefillCountdown currentDate={currentDate} />;
+    if (restriction?.unlocksResumeAt) {
+      const time = formatUpcomingTime(new Date(restriction.unlocksResumeAt), currentDate, region);
+      return `You can unlock again at ${time}`;
+    }
+    if (restriction) return 'Your schedules cover the whole week';
+    const goal = level === MAX_LEVEL ? `stay ${tierName}` : `reach ${getTierName(level + 1)}`;
+    return `Keep one until midnight to ${goal}`;
+  }
+
+  return (
+    <View style={styles.banner}>
+      <HeartRow filledCount={remainingLives} heartSize={60} />
+      <DisplayText size={46} style={styles.count}>
+        {`${formatCount(remainingLives, 'unlock')} left`}
+      </DisplayText>
+      <AppText color={colors.labelOverGlow} align="center">
+        {getHint()}
+      </AppText>
+    </View>
+  );
+}
+
+function RefillCountdown({ currentDate }: { currentDate: DateKey }): string {
+  const midnight = getNextMidnight(parseDateKey(currentDate));
+  const remainingMin = useCountdown(midnight.toISOString(), millisecondsInMinute);
+  return `Three more in ${formatDuration(remainingMin)}`;
+}
+
+const styles = StyleSheet.create({
+  banner: { alignItems: 'center', gap: 2, paddingVertical: spacing.tiny },
+  count: { marginTop: spacing.small },
+});
