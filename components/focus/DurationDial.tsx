@@ -1,0 +1,124 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { colors } from '@/constants/colors';
+import { radius, spacing } from '@/constants/spacing';
+import {
+  FOCUS_STEP_MIN,
+  MAX_FOCUS_MIN,
+  MIN_FOCUS_MIN,
+  roundFocusDuration,
+} from '@/domain/focusSession';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useRegion } from '@/hooks/useRegion';
+import { useSelectionHaptic } from '@/hooks/useSelectionHaptic';
+import { getDialDuration, getDialPoint, getDraggedDuration, type DialPoint } from '@/utils/dial';
+import { formatTime } from '@/utils/formatTime';
+
+import { Adjustable } from '../Adjustable';
+import { AppText } from '../AppText';
+import { Digits } from '../Digits';
+import { IconButton } from '../IconButton';
+import { ProgressRing } from '../ProgressRing';
+
+const DIAL_SIZE = 232;
+const STROKE_WIDTH = 14;
+/** The touch area extends past the ring, so that the whole thumb can be dragged. */
+const TOUCH_RADIUS = DIAL_SIZE / 2 + spacing.medium;
+/** Near the center a small movement is a large angle, so touches there are ignored. */
+const MIN_TOUCH_DISTANCE = 60;
+
+interface DurationDialProps {
+  durationMin: number;
+  onChange: Dispatch<SetStateAction<number>>;
+}
+
+export function DurationDial({ durationMin, onChange }: DurationDialProps): ReactElement {
+  const thumb = getDialPoint(durationMin, (DIAL_SIZE - STROKE_WIDTH) / 2);
+  useSelectionHaptic(durationMin);
+
+  function stepDuration(direction: number): void {
+    onChange((previousMin) => roundFocusDuration(previousMin + direction * FOCUS_STEP_MIN));
+  }
+
+  function handleTouch(touch: DialPoint, getDuration: typeof getDraggedDuration): void {
+    const point = { x: touch.x - TOUCH_RADIUS, y: touch.y - TOUCH_RADIUS };
+    if (Math.hypot(point.x, point.y) < MIN_TOUCH_DISTANCE) return;
+    onChange((previousMin) => getDuration(point, previousMin));
+  }
+
+  // With no minimum distance the gesture activates before the surrounding scroll view can.
+  const dragGesture = Gesture.Pan()
+    .minDistance(0)
+    .runOnJS(true)
+    .onBegin((touch) => handleTouch(touch, getDialDuration))
+    .onUpdate((touch) => handleTouch(touch, getDraggedDuration));
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="minus"
+        accessibilityLabel={`${FOCUS_STEP_MIN} minutes less`}
+        isDisabled={durationMin === MIN_FOCUS_MIN}
+        onPress={() => stepDuration(-1)}
+      />
+      <Adjustable
+        accessibilityLabel="Duration"
+        valueText={`${durationMin} minutes`}
+        onStep={stepDuration}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View style={styles.touchArea}>
+            <ProgressRing
+              size={DIAL_SIZE}
+              strokeWidth={STROKE_WIDTH}
+              progress={durationMin / MAX_FOCUS_MIN}
+            >
+              <Digits text={String(durationMin)} size={92} />
+              <EndTime durationMin={durationMin} />
+              <View
+                style={[
+                  styles.thumb,
+                  { transform: [{ translateX: thumb.x }, { translateY: thumb.y }] },
+                ]}
+              />
+            </ProgressRing>
+          </View>
+        </GestureDetector>
+      </Adjustable>
+      <IconButton
+        icon="plus"
+        accessibilityLabel={`${FOCUS_STEP_MIN} minutes more`}
+        isDisabled={durationMin === MAX_FOCUS_MIN}
+        onPress={() => stepDuration(1)}
+      />
+    </View>
+  );
+}
+
+function EndTime({ durationMin }: { durationMin: number }): ReactElement {
+  const region = useRegion();
+  const endTime = addMinutes(useCurrentTime(millisecondsInMinute), durationMin);
+  return (
+    <AppText variant="caption" color={colors.labelSecondary} isCompact>
+      minutes · until {formatTime(endTime, region)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.medium },
+  touchArea: { padding: spacing.medium },
+  thumb: {
+    position: 'absolute',
+    width: 30,
+    height: 30,
+    borderRadius: radius.full,
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.label,
+  },
+});

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { colors } from '@/constants/colors';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import type { BillingStatus } from '@/store/actions/premium';
+import type { AppThunk } from '@/store/createAppStore';
+import { getErrorMessage } from '@/utils/errorMessage';
+
+import type { RowProps } from '../Row';
+
+const STATUS_NOTICES: Record<BillingStatus, RowProps> = {
+  verified: {
+    icon: 'check',
+    iconColor: colors.success,
+    title: 'Purchase confirmed',
+    subtitle: 'Premium is yours on this iPhone.',
+  },
+  pending: {
+    icon: 'clock',
+    iconColor: colors.warning,
+    title: 'Waiting for approval',
+    subtitle: 'Premium turns on by itself once the purchase is approved.',
+  },
+  cancelled: {
+    icon: 'x',
+    iconColor: colors.labelSecondary,
+    title: 'Cancelled',
+    subtitle: 'You weren’t charged.',
+  },
+  notFound: {
+    icon: 'search',
+    iconColor: colors.labelSecondary,
+    title: 'Nothing to restore',
+    subtitle: 'This Apple Account hasn’t bought Premium.',
+  },
+};
+
+type BillingAction = AppThunk<BillingStatus>;
+
+interface BillingRequestState {
+  isRunning: boolean;
+  /** The outcome of the last request. */
+  notice?: RowProps;
+  /** The last request, when it failed or timed out. */
+  failedAction?: BillingAction;
+}
+
+interface BillingRequest extends BillingRequestState {
+  runRequest: (action: BillingAction) => Promise<void>;
+}
+
+export function useBillingRequest(): BillingRequest {
+  const dispatch = useAppDispatch();
+  const [state, setState] = useState<BillingRequestState>({ isRunning: false });
+
+  function finishRequest(notice: RowProps, failedAction?: BillingAction): void {
+    AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.subtitle}`);
+    setState({ isRunning: false, notice, failedAction });
+  }
+
+  async function runRequest(action: BillingAction): Promise<void> {
+    setState({ isRunning: true });
+    try {
+      finishRequest(STATUS_NOTICES[await dispatch(action)]);
+    } catch (error) {
+      const subtitle = getErrorMessage(error);
+      finishRequest({ icon: 'alert-circle', title: 'That didn’t go through', subtitle }, action);
+    }
+  }
+
+  return { ...state, runRequest };
+}
