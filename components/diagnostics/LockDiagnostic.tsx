@@ -1,0 +1,67 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useSelector } from 'react-redux';
+
+import { useOverlay } from '@/context/OverlayContext';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useRunAction } from '@/hooks/useRunAction';
+import { inspectLocks, reapplyLocks, type LockReport } from '@/store/actions/diagnostics';
+import { selectData } from '@/store/selectors';
+
+import { DiagnosticCard, type Diagnosis } from './DiagnosticCard';
+
+function getDiagnosis({ shieldedCount, minExpectedCount, hasSyncFailed }: LockReport): Diagnosis {
+  if (shieldedCount === null || hasSyncFailed) {
+    const subtitle = 'Screen Time didn’t respond to the last update.';
+    return { isHealthy: false, title: 'Your locks may be out of date', subtitle };
+  }
+  if (shieldedCount < minExpectedCount) {
+    const subtitle = `iOS lists ${shieldedCount} of the ${minExpectedCount} that should be locked.`;
+    return { isHealthy: false, title: 'Some locks are missing', subtitle };
+  }
+  return {
+    isHealthy: true,
+    title: `${shieldedCount} locked right now`,
+    subtitle: 'Apps and websites, as iOS lists them. If one still opens, pick your apps again.',
+  };
+}
+
+interface LockDiagnosticProps {
+  onChooseApps: () => void;
+}
+
+export function LockDiagnostic({ onChooseApps }: LockDiagnosticProps): ReactElement | null {
+  const { showToast } = useOverlay();
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const data = useSelector(selectData);
+  const [report, setReport] = useState<LockReport | null>(null);
+
+  useEffect(() => {
+    void dispatch(inspectLocks()).then(setReport);
+  }, [dispatch, data]);
+
+  async function handleReapply(): Promise<void> {
+    if (await runAction(reapplyLocks())) showToast('Locks reapplied', 'success');
+  }
+
+  if (!report) return null;
+  if (data.collections.selection.entries.length === 0) {
+    return (
+      <DiagnosticCard
+        isHealthy={false}
+        title="No apps on your list"
+        subtitle="Pick the apps you want locked."
+        remedies={[{ label: 'Choose apps', onPress: onChooseApps }]}
+      />
+    );
+  }
+  return (
+    <DiagnosticCard
+      {...getDiagnosis(report)}
+      remedies={[
+        { label: 'Reapply locks', onPress: handleReapply },
+        { label: 'Pick apps again', onPress: onChooseApps },
+      ]}
+    />
+  );
+}

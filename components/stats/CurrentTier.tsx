@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+import { getTierName, MAX_LEVEL } from '@/domain/focusFire';
+
+import { AppText } from '../AppText';
+import { AnimatedFlame } from '../artwork/AnimatedFlame';
+import { DisplayText } from '../DisplayText';
+
+interface CurrentTierProps {
+  level: number;
+}
+
+export function CurrentTier({ level }: CurrentTierProps): ReactElement {
+  const goal = level === MAX_LEVEL ? 'the highest tier' : `next up, ${getTierName(level + 1)}`;
+  return (
+    <View accessible style={styles.container}>
+      <AnimatedFlame tierName={getTierName(level)} size={96} />
+      <DisplayText size={48} style={styles.name}>
+        {getTierName(level)}
+      </DisplayText>
+      <AppText variant="caption" color={colors.labelOverGlow} align="center">
+        {`Focus Fire level ${level} · ${goal}`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', paddingBottom: spacing.tiny },
+  name: { marginTop: spacing.small },
+});
