@@ -1,0 +1,35 @@
+import { useEffect, type ReactElement } from 'react';
+import { useSelector } from 'react-redux';
+
+import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
+import { useRunAction } from '@/hooks/useRunAction';
+import { cancelFocusSession } from '@/store/actions/focusSession';
+import { selectRunningFocusSession } from '@/store/selectors';
+
+import type { RootScreenProps } from './routes';
+
+export function FocusExitScreen({ navigation, route }: RootScreenProps<'FocusExit'>): ReactElement {
+  const runAction = useRunAction();
+  const isRunning = useSelector(selectRunningFocusSession) !== null;
+
+  // Covers both a cancellation and a timer that ends during the challenges.
+  useEffect(() => {
+    if (!isRunning && navigation.isFocused()) navigation.goBack();
+  }, [isRunning, navigation]);
+
+  async function cancelSession(): Promise<void> {
+    const isCancelled = await runAction(cancelFocusSession());
+    if (!isCancelled) navigation.goBack();
+  }
+
+  return (
+    <ChallengeFlow
+      title="Leave focus early"
+      submitLabel="End session"
+      cancelLabel="Stay focused"
+      isHard={route.params.difficulty === 'medium'}
+      onPass={cancelSession}
+      onCancel={navigation.goBack}
+    />
+  );
+}

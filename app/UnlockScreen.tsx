@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useSelector } from 'react-redux';
+
+import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
+import { DurationStep } from '@/components/unlock/DurationStep';
+import { useOverlay } from '@/context/OverlayContext';
+import type { ChallengeType } from '@/domain/records';
+import { useRunAction } from '@/hooks/useRunAction';
+import { cancelUnlockAttempt, startUnlock } from '@/store/actions/unlock';
+import type { RootState } from '@/store/createAppStore';
+import { selectSettings, selectUnlockViolation } from '@/store/selectors';
+import { getViolationMessage } from '@/utils/errorMessage';
+
+import type { RootScreenProps } from './routes';
+
+export function UnlockScreen({ navigation, route }: RootScreenProps<'Unlock'>): ReactElement {
+  const { token } = route.params;
+  const { showToast } = useOverlay();
+  const runAction = useRunAction();
+  const [durationMin, setDurationMin] = useState(useSelector(selectSettings).defaultUnlockMin);
+  const [isChallengeStarted, setIsChallengeStarted] = useState(false);
+  const isClosingRef = useRef(false);
+
+  const violationMessage = useSelector((state: RootState) => {
+    const violation = selectUnlockViolation(state, token);
+    return violation && getViolationMessage(violation);
+  });
+
+  // A restriction that starts, or a revocation, closes the flow with nothing spent.
+  useEffect(() => {
+    if (!violationMessage || isClosingRef.current) return;
+    isClosingRef.current = true;
+    showToast(violationMessage, 'info');
+    navigation.goBack();
+  }, [navigation, showToast, violationMessage]);
+
+  async function unlockApp(challengeType: ChallengeType): Promise<void> {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    const isUnlocked = await runAction(
+      startUnlock({ appToken: token, durationMin, challengeType }),
+    );
+    if (isUnlocked) showToast('Unlocked. Open it from your Home Screen.', 'success');
+    navigation.goBack();
+  }
+
+  function cancelUnlock(): void {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    navigation.goBack();
+    void runAction(cancelUnlockAttempt());
+  }
+
+  return isChallengeStarted ? (
+    <ChallengeFlow
+      title={`Unlock for ${durationMin} min`}
+      submitLabel="Unlock"
+      cancelLabel="Keep it locked"
+      onPass={unlockApp}
+      onCancel={cancelUnlock}
+    />
+  ) : (
+    <DurationStep
+      token={token}
+      durationMin={durationMin}
+      onChangeDuration={setDurationMin}
+      onStart={() => setIsChallengeStarted(true)}
+      onCancel={cancelUnlock}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+
+import type { RootScreenProps } from './routes';
+import { ONE_TIME_ROUTES } from './useOneTimeScreens';
+
+/** Leads to Home when the user opens a notification. */
+export function useNotificationLink(navigation: RootScreenProps<'Tabs'>['navigation']): void {
+  const { notifications } = useServices();
+
+  useEffect(
+    () =>
+      notifications.onOpen(() => {
+        navigation.setParams({ screen: 'Home' });
+        // A one-time screen would not return, so it stays open above Home.
+        const { routes } = navigation.getState();
+        const hasOneTimeScreen = routes.some((route) => ONE_TIME_ROUTES.includes(route.name));
+        if (routes.length > 1 && !hasOneTimeScreen) navigation.popToTop();
+      }),
+    [navigation, notifications],
+  );
+}
