@@ -40,7 +40,7 @@ export function evaluateFocusFire(
 
   let level = 0;
   let evaluatedDayCount = 0;
-  for (const exhaustedDate of exhaustedDates) {
+  for (const exhaustedDate of new Set(exhaustedDates)) {
     const dayIndex = countDaysBetween(startDate, exhaustedDate);
     level = Math.min(level + dayIndex - evaluatedDayCount, MAX_LEVEL);
     level = Math.max(level - 1, 0);

@@ -56,10 +56,11 @@ function reconcileSettings(
   reportedStatus: AuthorizationStatus,
   now: Date,
 ): Settings {
+  const onboarded = settings.onboarded || selection.entries.length > 0;
   const next: Settings = {
     ...settings,
-    onboarded: settings.onboarded || selection.entries.length > 0,
-    startDate: settings.onboarded ? settings.startDate : getDateKey(now),
+    onboarded,
+    startDate: onboarded ? settings.startDate : getDateKey(now),
     // Every process starts at `notDetermined`, so that value is no evidence of a change.
     authorizationStatus:
       reportedStatus === 'notDetermined' ? settings.authorizationStatus : reportedStatus,

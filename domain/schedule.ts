@@ -37,7 +37,7 @@ export function isScheduleActive(schedule: Schedule, now: Date): boolean {
   return schedule.enabled && isWithinRanges(getScheduleRanges(schedule), now);
 }
 
-/** Returns `now` while a schedule is active, and null when none is enabled. */
+/** Returns `now` while a schedule is active, and null when none starts within 7 days. */
 export function findNextScheduleStart(schedules: Schedule[], now: Date): Date | null {
   return findFirstTimeInside(getEnabledRanges(schedules), now);
 }

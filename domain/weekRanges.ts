@@ -1,3 +1,4 @@
+import { addWeeks } from 'date-fns/addWeeks';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 
 export const MINUTES_IN_WEEK = 7 * minutesInDay;
@@ -46,11 +47,11 @@ export function findNextTransition(ranges: MinuteRange[], from: Date): Date | nu
   if (ranges.length === 0) return null;
   const mergedRanges = mergeRanges(ranges);
   const isInitiallyInside = isWithinRanges(mergedRanges, from);
-  const limitMs = from.getTime() + MINUTES_IN_WEEK * millisecondsInMinute;
-  let time = from;
-  while (time.getTime() <= limitMs) {
-    time = getNextBoundary(mergedRanges, time);
+  const limit = addWeeks(from, 1);
+  let time = getNextBoundary(mergedRanges, from);
+  while (time <= limit) {
     if (isWithinRanges(mergedRanges, time) !== isInitiallyInside) return time;
+    time = getNextBoundary(mergedRanges, time);
   }
   return null;
 }

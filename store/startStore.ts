@@ -14,7 +14,8 @@ const RETRY_DELAY_MS = 10_000;
 /** Loads the storage and keeps the store reconciled until the returned function is called. */
 export function startStore(store: AppStore, services: Services): Unsubscribe {
   async function refreshState(): Promise<void> {
-    await store.dispatch(selectIsLoaded(store.getState()) ? reconcileState() : loadState());
+    if (!selectIsLoaded(store.getState())) return store.dispatch(loadState());
+    await store.dispatch(reconcileState());
     await store.dispatch(refreshEntitlement());
   }
 

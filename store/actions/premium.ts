@@ -30,20 +30,19 @@ export function restorePremium(): AppThunk<BillingStatus> {
 
 /** Adopts the store's verified entitlement. An error or an empty answer keeps the cached one. */
 export function refreshEntitlement(): AppThunk {
-  return async (dispatch, _getState, { billing }) => {
+  return async (dispatch, getState, { billing }) => {
     const entitlement = await billing.getEntitlement().catch(() => null);
-    if (entitlement) await dispatch(receiveEntitlement(entitlement));
+    const cached = getState().data?.collections.entitlement;
+    if (entitlement && entitlement.premium !== cached?.premium) {
+      await dispatch(receiveEntitlement(entitlement));
+    }
   };
 }
 
 /** Stores an entitlement that no user action awaits. The next refresh repeats a failed write. */
 export function receiveEntitlement(entitlement: Entitlement): AppThunk {
-  return async (dispatch, getState, { writeMutex }) => {
-    await writeMutex.waitForUnlock();
-    const cached = getState().data?.collections.entitlement;
-    if (!cached || cached.premium === entitlement.premium) return;
-    await dispatch(updateCollection('entitlement', () => entitlement)).catch(() => undefined);
-  };
+  return (dispatch) =>
+    dispatch(updateCollection('entitlement', () => entitlement)).catch(() => undefined);
 }
 
 function saveVerifiedResult(request: Promise<BillingResult>): AppThunk<BillingStatus> {

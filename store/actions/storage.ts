@@ -9,6 +9,7 @@ import { selectCollections, selectIsLoaded, selectRunningFocusSession } from '..
 import { updateStatus } from '../statusSlice';
 import { syncScreenTime } from '../syncScreenTime';
 import { propagateState, setReconciledData } from '../writePath';
+import { refreshEntitlement } from './premium';
 
 /** Loads the storage unless it is loaded already. A failure is reported in `status.loadError`. */
 export function loadState(): AppThunk {
@@ -39,7 +40,8 @@ function openStorage(): AppThunk {
     try {
       if (await repository.isResetPending()) {
         await screenTime.clearAll();
-        await notifications.replaceScheduled([]);
+        // A failure must not block the load; the sync below repeats the call and reports it.
+        await notifications.replaceScheduled([]).catch(() => undefined);
         await repository.removeAllKeys();
       }
       const stored = await repository.loadCollections();
@@ -57,5 +59,7 @@ function openStorage(): AppThunk {
       return;
     }
     await dispatch(propagateState());
+    // Not awaited: billing can hang, and saving its answer needs `writeMutex`.
+    void dispatch(refreshEntitlement());
   };
 }

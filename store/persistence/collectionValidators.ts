@@ -18,6 +18,7 @@ import {
   matchObject,
   matchOneOf,
   matchPattern,
+  matchSortedArray,
   type Validator,
 } from './validators';
 
@@ -87,7 +88,7 @@ export const COLLECTION_VALIDATORS: Record<Records.CollectionName, Validator> = 
       cancelledAt: matchNullable(isDateTime),
     }),
   ),
-  dayRecords: matchArray(
+  dayRecords: matchSortedArray<Records.DayRecord>(
     matchObject<Records.DayRecord>({
       date: isDateKey,
       livesTotal: matchOneOf([LIVES_PER_DAY]),
@@ -95,6 +96,7 @@ export const COLLECTION_VALIDATORS: Record<Records.CollectionName, Validator> = 
       closed: isBoolean,
       cancelledUnlockCount: isCount,
     }),
+    (record) => record.date,
   ),
   focusFire: matchObject<Records.FocusFire>({
     level: isLevel,

@@ -53,6 +53,9 @@ export class Repository {
     for (const name of COLLECTION_NAMES) {
       const data = collections[name];
       if (data === undefined || data === this.stored[name]) continue;
+      // AsyncStorage keeps a rejected value in memory and flushes it with a later write, so after
+      // a failure the stored value is unknown and the next save must replace it.
+      delete this.stored[name];
       await this.writeItem(getStorageKey(name), serializeCollection(data));
       Object.assign(this.stored, { [name]: data });
     }
@@ -60,7 +63,13 @@ export class Repository {
 
   /** The commit point of a reset: removing several keys is not atomic, so a launch resumes it. */
   async markResetPending(): Promise<void> {
-    await this.writeItem(RESET_MARKER_KEY, 'true');
+    try {
+      await this.writeItem(RESET_MARKER_KEY, 'true');
+    } catch (error) {
+      // A rejected marker that is flushed later would erase the data at the next launch.
+      await this.storage.removeItem(RESET_MARKER_KEY).catch(() => undefined);
+      throw error;
+    }
   }
 
   async isResetPending(): Promise<boolean> {

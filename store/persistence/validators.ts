@@ -25,6 +25,17 @@ export function matchArray(isValidItem: Validator): Validator {
   return (value) => Array.isArray(value) && value.every(isValidItem);
 }
 
+/** Requires valid items in strictly ascending order of `getSortKey`. */
+export function matchSortedArray<Item>(
+  isValidItem: Validator,
+  getSortKey: (item: Item) => string,
+): Validator {
+  return (value) =>
+    Array.isArray(value) &&
+    value.every(isValidItem) &&
+    value.every((item, index) => index === 0 || getSortKey(value[index - 1]) < getSortKey(item));
+}
+
 export function matchJson(isValid: Validator): Validator {
   return (value) => typeof value === 'string' && isValid(parseJson(value));
 }
