@@ -9,9 +9,10 @@ import {
   type AppThunk,
   type RootState,
 } from '@/store/createAppStore';
-import { selectCollections } from '@/store/selectors';
+import { selectCollections, selectRemainingLives } from '@/store/selectors';
 import { startStore } from '@/store/startStore';
 
+import { createInterruptibleProcess } from './interruption';
 import { LOCKED_TOKENS, NOW } from './records';
 
 /** Resolves after every pending promise of the store; the fakes use no real timer. */
@@ -27,6 +28,10 @@ export class StoreHarness {
 
   get collections() {
     return this.select(selectCollections);
+  }
+
+  get remainingLives() {
+    return this.select(selectRemainingLives);
   }
 
   get status() {
@@ -56,6 +61,16 @@ export class StoreHarness {
 
   terminate() {
     terminateApp(this.services);
+  }
+
+  /** Kills the process after `thunk` has made `effectCount` writes and native calls. */
+  async interruptAction(thunk: AppThunk, effectCount: number) {
+    const appProcess = createInterruptibleProcess(this.services);
+    await this.launch(appProcess.services);
+    appProcess.stopAfter(effectCount);
+    void this.dispatch(thunk);
+    await waitForIdle();
+    this.terminate();
   }
 
   enterBackground() {
