@@ -3,9 +3,10 @@ import path from 'node:path';
 
 import { createTemporaryDirectory, REPOSITORY_DIRECTORY, runCommand } from './expoCli';
 
+/** Without debug information, which `--source-maps` moves from the bytecode to the map. */
 const MAX_BYTECODE_BYTES = 4_000_000;
 
-const temporaryDirectory = createTemporaryDirectory();
+const outputDirectory = createTemporaryDirectory();
 let bundlePath;
 let sourcePaths;
 
@@ -13,22 +14,15 @@ function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-/** Returns the path of the exported bundle. */
-function exportBundle(directoryName, extraOptions = []) {
-  const outputDirectory = path.join(temporaryDirectory, directoryName);
-  const options = ['--platform', 'ios', '--output-dir', outputDirectory, ...extraOptions];
+beforeAll(() => {
+  const options = ['--platform', 'ios', '--source-maps', '--output-dir', outputDirectory];
   runCommand(REPOSITORY_DIRECTORY, 'expo', ['export', ...options]);
   const { fileMetadata } = readJson(path.join(outputDirectory, 'metadata.json'));
-  return path.join(outputDirectory, fileMetadata.ios.bundle);
-}
-
-beforeAll(() => {
-  // A source map moves the debug information out of the bytecode, which would understate its size.
-  bundlePath = exportBundle('plain');
-  sourcePaths = readJson(`${exportBundle('mapped', ['--source-maps'])}.map`).sources;
+  bundlePath = path.join(outputDirectory, fileMetadata.ios.bundle);
+  sourcePaths = readJson(`${bundlePath}.map`).sources;
 });
 
-afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 test.each(['/app/App.tsx', '/services/ios/screenTime.ts', '/services/ios/billing.ts'])(
   'bundles %s',
