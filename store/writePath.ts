@@ -78,7 +78,8 @@ export function propagateState(): AppThunk {
   return async (dispatch, getState, { repository, screenTime }) => {
     let hasSaveFailed = false;
     try {
-      if (selectCollections(getState()).settings.onboarded) {
+      // After a first launch or a reset, the storage stays empty until an action commits.
+      if (repository.hasCollections()) {
         await repository.saveCollections(selectWritableCollections(getState()));
       }
     } catch {

@@ -48,6 +48,11 @@ export class Repository {
     return loaded;
   }
 
+  /** Reports whether any collection was loaded, or a write of one was attempted. */
+  hasCollections(): boolean {
+    return Object.keys(this.stored).length > 0;
+  }
+
   /** Writes each given collection that differs from the stored one; stops at the first failure. */
   async saveCollections(collections: Partial<Collections>): Promise<void> {
     for (const name of COLLECTION_NAMES) {
@@ -55,7 +60,7 @@ export class Repository {
       if (data === undefined || data === this.stored[name]) continue;
       // AsyncStorage keeps a rejected value in memory and flushes it with a later write, so after
       // a failure the stored value is unknown and the next save must replace it.
-      delete this.stored[name];
+      this.stored[name] = undefined;
       await this.writeItem(getStorageKey(name), serializeCollection(data));
       Object.assign(this.stored, { [name]: data });
     }

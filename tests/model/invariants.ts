@@ -79,8 +79,8 @@ function assertStateMatchesModel({ model, nowMs, app }: Simulation) {
 }
 
 function assertStorageMatchesState({ app, services }: Simulation) {
-  // Nothing has to be stored before onboarding ends.
-  if (!app.collections.settings.onboarded) return;
+  // The storage is empty from a first launch or a reset until the next action.
+  if (!app.collections.settings.onboarded && services.storage.values.size === 0) return;
   for (const [name, data] of Object.entries(app.collections)) {
     const text = services.storage.values.get(`thrice.${name}`);
     assertEqual(`Invariant 5: stored ${name}`, text, JSON.stringify({ version: 1, data }));

@@ -6,6 +6,7 @@ import { selectIsAuthorized } from '@/store/selectors';
 
 import { launchStore, type StoreHarness } from '../support/launchStore';
 import { LOCKED_TOKENS, matchViolation } from '../support/records';
+import { saveDailySchedule } from '../support/storeActions';
 
 let app: StoreHarness;
 
@@ -61,6 +62,16 @@ describe('after authorization', () => {
 
     expect(app.collections.settings.startDate).toBe('2026-03-14');
     expect(app.collections.focusFire.level).toBe(0);
+  });
+
+  test('keeps the tokens of an earlier grant void when onboarding is unfinished', async () => {
+    await app.dispatch(saveDailySchedule('Work', '09:00', '17:00', LOCKED_TOKENS));
+    app.services.screenTime.revokeAuthorization();
+    await app.dispatch(requestAuthorization());
+
+    await app.launch();
+
+    expect(app.collections.schedules).toMatchObject([{ appSelectionToken: '[]' }]);
   });
 
   test('keeps the onboarding date when no write succeeds after the selection', async () => {

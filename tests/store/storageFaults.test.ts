@@ -1,22 +1,11 @@
-import type { CollectionName } from '@/domain/records';
 import { saveCookedCheck } from '@/store/actions/cookedCheck';
+import { COLLECTION_NAMES } from '@/store/persistence/format';
 import { selectIsLoaded } from '@/store/selectors';
 
 import { launchOnboardedStore, type StoreHarness } from '../support/launchStore';
 import { LOCKED_TOKENS, UNSELECTED_APP } from '../support/records';
 import { buyPremium, saveDailySchedule, spendLives, startSession } from '../support/storeActions';
 
-const COLLECTION_NAMES: CollectionName[] = [
-  'selection',
-  'schedules',
-  'unlocks',
-  'focusSessions',
-  'dayRecords',
-  'focusFire',
-  'cookedChecks',
-  'entitlement',
-  'settings',
-];
 const EXPECTED_SHIELDS = [...LOCKED_TOKENS, UNSELECTED_APP];
 
 let app: StoreHarness;
