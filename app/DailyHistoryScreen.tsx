@@ -25,7 +25,10 @@ export function DailyHistoryScreen({ navigation }: RootScreenProps<'DailyHistory
       <HistoryList
         rowCount={pastDayCount + 1}
         renderRow={(index) => (
-          <DayRow dayRecord={getDayRecord(dayRecords, addDaysToDateKey(currentDate, -index))} />
+          <DayRow
+            dayRecord={getDayRecord(dayRecords, addDaysToDateKey(currentDate, -index))}
+            isToday={index === 0}
+          />
         )}
       />
     </Screen>

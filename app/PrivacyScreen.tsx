@@ -14,8 +14,7 @@ const PRIVACY_POLICY: RowProps[] = [
   {
     icon: 'smartphone',
     title: 'Stored on this iPhone',
-    subtitle:
-      'Your app list, unlocks, sessions, schedules and checks are never sent to us or anyone else.',
+    subtitle: 'Your app list, unlocks, sessions, schedules and checks are never sent to anyone.',
   },
   {
     icon: 'eye-off',
@@ -25,7 +24,7 @@ const PRIVACY_POLICY: RowProps[] = [
   {
     icon: 'credit-card',
     title: 'Apple handles purchases',
-    subtitle: 'Thrice learns only whether you bought Premium.',
+    subtitle: 'Thrice only learns if you own Premium.',
   },
   {
     icon: 'trash-2',
@@ -42,7 +41,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): React
         <Headline
           title="We collect nothing."
           size={44}
-          message="No account, no server, no analytics and no ads."
+          message="No account, server, analytics or ads."
         />
         <FeatureList features={PRIVACY_POLICY} />
       </CenteredContent>

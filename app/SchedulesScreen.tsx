@@ -61,7 +61,7 @@ export function SchedulesScreen({ navigation }: TabScreenProps<'Schedules'>): Re
         <StateMessage
           icon="calendar"
           title="No schedules yet"
-          message="Protect the same hours every week. While a schedule is active, nothing can be unlocked."
+          message="Protect the same hours every week, with no unlocks until they’re over."
           action={isAuthorized ? { label: addLabel, onPress: addSchedule } : undefined}
         />
       )}

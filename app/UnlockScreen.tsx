@@ -40,7 +40,7 @@ export function UnlockScreen({ navigation, route }: RootScreenProps<'Unlock'>): 
     const isUnlocked = await runAction(
       startUnlock({ appToken: token, durationMin, challengeType }),
     );
-    if (isUnlocked) showToast('Unlocked. Open it from your Home Screen.', 'success');
+    if (isUnlocked) showToast('Unlocked. You can open it now.', 'success');
     navigation.goBack();
   }
 

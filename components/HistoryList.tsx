@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/spacing';
 
@@ -11,6 +12,7 @@ interface HistoryListProps {
 }
 
 export function HistoryList({ rowCount, renderRow, header }: HistoryListProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.small;
   return (
     <VirtualizedList<number>
       data={rowCount}
@@ -23,12 +25,12 @@ export function HistoryList({ rowCount, renderRow, header }: HistoryListProps): 
       indicatorStyle="white"
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.row}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screenMargin, paddingVertical: spacing.medium },
+  content: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing.medium },
   row: { paddingBottom: spacing.small },
 });

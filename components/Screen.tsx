@@ -27,26 +27,33 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = isAboveTabBar ? 0 : Math.max(insets.bottom - spacing.medium, spacing.tiny);
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomStyle = { paddingBottom: Math.max(bottomInset, spacing.cardPadding) };
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <TopGlow color={glowColor} />
-      <KeyboardAvoidingView behavior="padding" enabled={!isAboveTabBar} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!isAboveTabBar}
+        // The keyboard covers the home indicator, so the padding for it can go under the keyboard.
+        keyboardVerticalOffset={spacing.medium - bottomStyle.paddingBottom}
+        style={styles.fill}
+      >
         <View style={styles.header}>{header}</View>
         {isScrollable ? (
           <ScrollView
             alwaysBounceVertical={false}
             indicatorStyle="white"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && bottomStyle]}
           >
             {children}
           </ScrollView>
         ) : (
           children
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, bottomStyle]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -66,6 +73,5 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: spacing.screenMargin,
     paddingTop: spacing.tiny,
-    paddingBottom: spacing.medium,
   },
 });

@@ -18,10 +18,11 @@ export function formatTime(time: Date, region: Region): string {
   return formatMinuteOfDay(time.getHours() * minutesInHour + time.getMinutes(), region);
 }
 
-/** Returns `5:00 PM`, `6:00 AM tomorrow` or `6:00 AM on Monday`. */
+/** Returns `5:00 PM`, `midnight`, `6:00 AM tomorrow` or `6:00 AM on Monday`. */
 export function formatUpcomingTime(time: Date, currentDate: string, region: Region): string {
   const dayCount = countDaysBetween(currentDate, getDateKey(time));
   if (dayCount <= 0) return formatTime(time, region);
+  if (dayCount === 1 && time.getHours() === 0 && time.getMinutes() === 0) return 'midnight';
   const day = dayCount === 1 ? 'tomorrow' : `on ${getWeekdayName(time.getDay())}`;
   return `${formatTime(time, region)} ${day}`;
 }

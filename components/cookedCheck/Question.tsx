@@ -50,5 +50,5 @@ export function Question({ questionIndex }: QuestionProps): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  text: { maxWidth: 310, gap: spacing.small },
+  text: { maxWidth: 296, gap: spacing.small },
 });

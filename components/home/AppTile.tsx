@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
@@ -11,6 +11,9 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { UnlockCountdown } from './UnlockCountdown';
+
+/** Extends the button over the name below it. */
+const NAME_HIT_SLOP = { bottom: 26, left: 5, right: 5 };
 
 interface AppTileProps {
   entry: LockedEntry;
@@ -40,43 +43,51 @@ export const AppTile = memo(function AppTile({
   const { AppIcon, AppName } = useServices();
   const { token } = entry;
   const { iconSize, fontSize } = getTileSizes(columnCount);
+  const nameId = useId();
+  const lockState = unlock || isDisabled ? 'Unlocked' : 'Locked';
 
   return (
-    <Touchable
-      aria-valuetext={unlock || isDisabled ? 'Unlocked' : 'Locked'}
-      disabled={isDisabled}
-      onPress={() => onPress(token)}
-      style={[styles.tile, { width: `${100 / columnCount}%` }]}
-    >
-      <View style={[styles.icon, { width: iconSize, height: iconSize }]}>
+    <View collapsable={false} style={[styles.tile, { width: `${100 / columnCount}%` }]}>
+      <Touchable
+        aria-labelledby={nameId}
+        aria-valuetext={isPendingRemoval(entry) ? `${lockState}, leaving your list` : lockState}
+        disabled={isDisabled}
+        hitSlop={NAME_HIT_SLOP}
+        onPress={() => onPress(token)}
+        style={[styles.icon, { width: iconSize, height: iconSize }]}
+      >
         <View style={isDimmed && !unlock && styles.dimmed}>
           <AppIcon token={token} size={unlock ? iconSize * 0.66 : iconSize} />
         </View>
         {unlock && <UnlockCountdown unlock={unlock} size={iconSize * 1.16} />}
-        {!unlock && !isDisabled && (
+        {lockState === 'Locked' && (
           <View style={[styles.badge, { padding: iconSize * 0.07 }]}>
             <Icon name="lock" size={Math.round(iconSize * 0.19)} color={colors.label} />
           </View>
         )}
+      </Touchable>
+      {/* Outside the button: VoiceOver can read the system-drawn name only as its own element. */}
+      <View nativeID={nameId} style={styles.name}>
+        <AppName
+          token={token}
+          fontSize={fontSize}
+          color={unlock ? colors.success : colors.labelSecondary}
+          align="center"
+        />
       </View>
-      <AppName
-        token={token}
-        fontSize={fontSize}
-        color={unlock ? colors.success : colors.labelSecondary}
-        align="center"
-      />
       {isPendingRemoval(entry) && (
         <AppText variant="footnote" color={colors.warning} isCompact>
           Leaving
         </AppText>
       )}
-    </Touchable>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', paddingHorizontal: 1 },
   icon: { alignItems: 'center', justifyContent: 'center', marginBottom: 9 },
+  name: { alignSelf: 'stretch', pointerEvents: 'none' },
   dimmed: { opacity: 0.45 },
   badge: {
     position: 'absolute',

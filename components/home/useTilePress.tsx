@@ -13,7 +13,7 @@ import { MessageSheet } from '../overlay/MessageSheet';
 
 const NOTICES = {
   noLives: { icon: 'moon', message: 'Your hearts refill at midnight.' },
-  restricted: { icon: 'lock', message: 'Unlocks are paused until it ends. You keep your hearts.' },
+  restricted: { icon: 'lock', message: 'Unlocks are paused until it ends.' },
 } as const;
 
 /** Returns the press handler of a tile: it starts an unlock, or explains why it cannot. */
@@ -32,7 +32,7 @@ export function useTilePress(onUnlock: (token: Token) => void): (token: Token) =
         <MessageSheet
           artwork={<AppIcon token={token} size={62} />}
           title="Finished early?"
-          message="Lock it again now. The heart you spent stays spent."
+          message="Locking it now won’t return the heart."
           confirmAction={{ label: 'Lock now', onPress: () => runAction(endUnlock()) }}
           dismissLabel="Keep it open"
         />,

@@ -24,8 +24,7 @@ const PAGES: PageContent[] = [
   {
     artwork: <AnimatedFlame tierName="Blaze" size={212} />,
     title: 'Keep a heart.\nFeed the fire.',
-    message:
-      'End the day with a heart left and your Focus Fire rises. Spend all three and it drops.',
+    message: 'Your Focus Fire rises each day you save a heart. Spend all three and it drops.',
   },
   {
     artwork: <IconBadge name="shield" shape="circle" />,

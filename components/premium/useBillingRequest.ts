@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import type { BillingStatus } from '@/store/actions/premium';
+import { BillingTimeoutError, type BillingStatus } from '@/store/actions/premium';
 import type { AppThunk } from '@/store/createAppStore';
 import { getErrorMessage } from '@/utils/errorMessage';
 
@@ -64,8 +64,8 @@ export function useBillingRequest(): BillingRequest {
     try {
       finishRequest(STATUS_NOTICES[await dispatch(action)]);
     } catch (error) {
-      const subtitle = getErrorMessage(error);
-      finishRequest({ icon: 'alert-circle', title: 'That didn’t go through', subtitle }, action);
+      const title = error instanceof BillingTimeoutError ? 'No answer yet' : 'That didn’t work';
+      finishRequest({ icon: 'alert-circle', title, subtitle: getErrorMessage(error) }, action);
     }
   }
 

@@ -42,9 +42,11 @@ export function ScheduleList({ onEdit, onChange }: ScheduleListProps): ReactElem
           ))}
         </Section>
       ))}
-      <AppText variant="caption" color={colors.labelTertiary} align="center">
-        Tap to edit. Swipe left to delete.
-      </AppText>
+      {isAuthorized && (
+        <AppText variant="caption" color={colors.labelTertiary} align="center">
+          Tap to edit. Swipe left to delete.
+        </AppText>
+      )}
     </>
   );
 }

@@ -48,30 +48,34 @@ export const ScheduleRow = memo(function ScheduleRow({
 
   return (
     <SwipeToDelete itemName={name} isDisabled={isDisabled} onDelete={deleteSchedule}>
-      <Card isHighlighted={isActive} style={styles.card}>
-        <Touchable
-          accessibilityLabel={`${name}, ${summary}`}
-          accessibilityHint={isSelectionVoid ? VOID_SELECTION_MESSAGE : undefined}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={deleteSchedule}
-          disabled={isDisabled}
-          onPress={() => onEdit(id)}
-          style={styles.details}
-        >
-          <Row icon={getScheduleIcon(startMin)} title={name} subtitle={summary} />
-          {isSelectionVoid && (
-            <AppText variant="captionStrong" color={colors.warning}>
-              {VOID_SELECTION_MESSAGE}
-            </AppText>
-          )}
-        </Touchable>
-        <Toggle
-          accessibilityLabel={name}
-          isOn={schedule.enabled}
-          isDisabled={isDisabled}
-          onChange={(enabled) => onChange({ type: 'setEnabled', id, enabled })}
-        />
-      </Card>
+      {(isOpen) => (
+        <Card isHighlighted={isActive} style={styles.card}>
+          <Touchable
+            accessibilityLabel={`${name}, ${summary}`}
+            accessibilityHint={isSelectionVoid ? VOID_SELECTION_MESSAGE : undefined}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={deleteSchedule}
+            disabled={isDisabled}
+            onPress={() => {
+              if (!isOpen) onEdit(id);
+            }}
+            style={styles.details}
+          >
+            <Row icon={getScheduleIcon(startMin)} title={name} subtitle={summary} />
+            {isSelectionVoid && (
+              <AppText variant="captionStrong" color={colors.warning}>
+                {VOID_SELECTION_MESSAGE}
+              </AppText>
+            )}
+          </Touchable>
+          <Toggle
+            accessibilityLabel={name}
+            isOn={schedule.enabled}
+            isDisabled={isDisabled}
+            onChange={(enabled) => onChange({ type: 'setEnabled', id, enabled })}
+          />
+        </Card>
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors } from '@/constants/colors';
@@ -12,7 +12,8 @@ interface SwipeToDeleteProps {
   itemName: string;
   isDisabled: boolean;
   onDelete: () => void;
-  children: ReactNode;
+  /** Receives whether the row is swiped open, when a press must only close it. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
@@ -48,7 +49,7 @@ export function SwipeToDelete({
         </Touchable>
       )}
     >
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children(isOpen)}
     </Swipeable>
   );
 }
@@ -63,5 +64,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   hidden: { opacity: 0 },
-  inert: { pointerEvents: 'none' },
 });

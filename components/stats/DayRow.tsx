@@ -10,22 +10,30 @@ import { HeartRow } from '../artwork/HeartRow';
 import { Card } from '../Card';
 import { Row } from '../Row';
 
+/** The effect of a day on Focus Fire. */
+const OUTCOME_ICONS = {
+  open: { icon: 'clock', iconColor: colors.labelSecondary },
+  raised: { icon: 'trending-up', iconColor: colors.success },
+  lowered: { icon: 'trending-down' },
+} as const;
+
 interface DayRowProps {
   dayRecord: DayRecord;
+  isToday: boolean;
 }
 
-export function DayRow({ dayRecord }: DayRowProps): ReactElement {
+export function DayRow({ dayRecord, isToday }: DayRowProps): ReactElement {
   const { date, livesUsed, cancelledUnlockCount } = dayRecord;
   const dateLabel = useDateLabel(date);
   const remainingLives = getRemainingLives(dayRecord);
+  const closedIcon = remainingLives > 0 ? OUTCOME_ICONS.raised : OUTCOME_ICONS.lowered;
   const cancellations =
     cancelledUnlockCount > 0 ? ` · ${formatCount(cancelledUnlockCount, 'urge')} resisted` : '';
 
   return (
     <Card accessible>
       <Row
-        icon={remainingLives > 0 ? 'trending-up' : 'trending-down'}
-        iconColor={remainingLives > 0 ? colors.success : undefined}
+        {...(isToday ? OUTCOME_ICONS.open : closedIcon)}
         title={dateLabel}
         subtitle={`${livesUsed} used${cancellations}`}
       >
