@@ -22,7 +22,14 @@ module.exports = {
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/tests/build/'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // With an empty cache, a file's first render also transforms React Native's lazy modules.
+  testTimeout: 120_000,
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Metro resolves this entry to its source; the CommonJS build loses its worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   // As in Metro, React Compiler runs on the project's source and not on packages.
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { ...BABEL_CALLER, supportsReactCompiler: true } }],

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchOnboardedApp, readStoredCollection } from '../support/renderApp';
+import { pressButtons } from '../support/userActions';
+
+let services;
+
+beforeEach(async () => {
+  services = await launchOnboardedApp();
+  await pressButtons(/Are You Cooked/);
+});
+
+test('replaces an answer after Back', async () => {
+  await pressButtons('Yes', 'Back', 'No', 'No', 'No', 'No', 'No');
+
+  expect(screen.getByLabelText('Score 0 of 5')).toBeOnTheScreen();
+});
+
+test('starts the focus session that the score suggests', async () => {
+  await pressButtons('Yes', 'Yes', 'Yes', 'Yes', 'Yes', 'Focus for 60 minutes');
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName('1 hour left. Ends at 11:00 AM');
+});
+
+test('keeps the earlier answers when the write fails', async () => {
+  services.storage.failNextWrite();
+  await pressButtons('Yes', 'Yes', 'No', 'No', 'No');
+
+  await pressButtons('No');
+
+  expect(readStoredCollection(services, 'cookedChecks')).toMatchObject([{ score: 2 }]);
+});
+
+test('shows a check from the free tier in the history after a purchase', async () => {
+  await pressButtons('Yes', 'Yes', 'No', 'No', 'No', 'Done');
+
+  await pressButtons(/Are You Cooked/, 'History', 'Get Premium', 'Continue');
+
+  expect(screen.getByText('Slipping')).toBeOnTheScreen();
+});
