@@ -1,9 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { AppPage } from './appPage';
 import { PreviewPage } from './previewPage';
 
-/** Adds `preview`: a fresh install at `START_TIME`. An uncaught page error fails the test. */
-export const test = baseTest.extend<{ preview: PreviewPage }>({
+/** Each test starts from a fresh install at `START_TIME`. An uncaught page error fails the test. */
+export const test = baseTest.extend<{ preview: PreviewPage; app: AppPage }>({
   preview: async ({ page }, runTest) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
@@ -14,6 +15,7 @@ export const test = baseTest.extend<{ preview: PreviewPage }>({
 
     expect(pageErrors).toEqual([]);
   },
+  app: ({ preview }, runTest) => runTest(new AppPage(preview)),
 });
 
 export { expect };

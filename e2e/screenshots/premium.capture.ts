@@ -1,0 +1,31 @@
+import { test } from './fixtures';
+
+test('upgrade states', async ({ app, preview, captureScreen }) => {
+  await app.loadSampleData();
+  await preview.pressControl('Products hang');
+  await app.openTab('Focus');
+  await app.selectOption(/Medium/);
+  await captureScreen('premium-loading');
+  await preview.pressControl('No products');
+  await captureScreen('premium-no-products');
+  await preview.pressControl('Pending');
+  await app.pressButtons('Try again');
+  await captureScreen('premium-offer');
+  await app.pressButtons('Restore');
+  await captureScreen('premium-nothing-to-restore');
+  await app.pressButtons('Get Premium');
+  await captureScreen('premium-pending');
+  await preview.pressControl('Cancelled');
+  await app.pressButtons('Get Premium');
+  await captureScreen('premium-cancelled');
+  await preview.pressControl('Hangs');
+  await app.pressButtons('Get Premium');
+  await captureScreen('premium-purchasing');
+  await preview.advanceClock(0.5);
+  await captureScreen('premium-timeout');
+  await preview.pressControl('Fails');
+  await app.pressButtons('Try again');
+  await captureScreen('premium-failed');
+  await preview.pressControl('Complete purchase');
+  await captureScreen('premium-success');
+});
