@@ -1,6 +1,9 @@
 import type { Token } from '@/domain/records';
 
-/** Draws the icon of `token` in a square of `size` points. It takes no touches. */
+/**
+ * Draws the icon of `token` in a square of `size` points. It takes no touches and is hidden from
+ * screen readers.
+ */
 export interface AppIconProps {
   token: Token;
   size: number;
@@ -8,13 +11,17 @@ export interface AppIconProps {
 
 /**
  * Draws the name of `token` on one line that stretches to the parent's width. JavaScript never has
- * the name: a parent without its own accessibility label lets a screen reader read it.
+ * the name, so a screen reader can read it only as its own element: keep it outside buttons and
+ * other accessible parents.
  */
 export interface AppNameProps {
   token: Token;
+  /** Scaled by the user's text size, up to 1.3 times. */
   fontSize: number;
   color: string;
+  /** iOS hides the name's width, so `center` is exact only for a name of typical length. */
   align: 'left' | 'center';
+  /** No effect on iOS, which draws the name in the regular system font. */
   isBold?: boolean;
 }
 

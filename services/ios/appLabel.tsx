@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NativeAppIcon, NativeAppName } from '@/modules/screen-time/views';
 import {
@@ -7,6 +7,9 @@ import {
   type AppIconProps,
   type AppNameProps,
 } from '@/services/appLabel';
+
+/** `maxFontScale.compact` in constants/typography.ts. */
+const MAX_FONT_SCALE = 1.3;
 
 export function AppIcon({ token, size }: AppIconProps): ReactElement {
   return (
@@ -18,26 +21,22 @@ export function AppIcon({ token, size }: AppIconProps): ReactElement {
   );
 }
 
-export function AppName({
-  token,
-  fontSize,
-  color,
-  align,
-  isBold = false,
-}: AppNameProps): ReactElement {
+/** Not `accessible`: that would replace the system's label with an element that has no text. */
+export function AppName({ token, fontSize, color, align }: AppNameProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const scaledFontSize = fontSize * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <NativeAppName
       token={token}
-      fontSize={fontSize}
+      fontSize={scaledFontSize}
       textColor={color}
       isCentered={align === 'center'}
-      isBold={isBold}
-      style={[styles.name, { height: fontSize * APP_NAME_LINE_HEIGHT_RATIO }]}
+      style={[styles.name, { height: scaledFontSize * APP_NAME_LINE_HEIGHT_RATIO }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   icon: { pointerEvents: 'none' },
-  name: { alignSelf: 'stretch', pointerEvents: 'none' },
+  name: { alignSelf: 'stretch' },
 });
