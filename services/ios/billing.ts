@@ -2,7 +2,9 @@ import type { Entitlement } from '@/domain/records';
 import type { NativeBilling, Ownership } from '@/modules/billing';
 import { type Billing, BILLING_ERROR_CODES, BillingError } from '@/services/billing';
 
-import { parseNativeError } from './nativeError';
+import { createErrorConverter } from './nativeError';
+
+const convertErrors = createErrorConverter(BillingError, BILLING_ERROR_CODES);
 
 export function createBilling(nativeModule: NativeBilling, premiumProductId: string): Billing {
   async function getEntitlement(): Promise<Entitlement | null> {
@@ -36,13 +38,4 @@ export function createBilling(nativeModule: NativeBilling, premiumProductId: str
 
 function createEntitlement(productId: string, ownership: Ownership): Entitlement {
   return { premium: ownership === 'owned', productId, verifiedAt: new Date().toISOString() };
-}
-
-async function convertErrors<Result>(nativeCall: Promise<Result>): Promise<Result> {
-  try {
-    return await nativeCall;
-  } catch (error) {
-    const { code, message } = parseNativeError(error, BILLING_ERROR_CODES);
-    throw new BillingError(code, message);
-  }
 }

@@ -1,7 +1,9 @@
 import type { NativeScreenTime } from '@/modules/screen-time';
 import { SCREEN_TIME_ERROR_CODES, type ScreenTime, ScreenTimeError } from '@/services/screenTime';
 
-import { parseNativeError } from './nativeError';
+import { createErrorConverter } from './nativeError';
+
+const convertErrors = createErrorConverter(ScreenTimeError, SCREEN_TIME_ERROR_CODES);
 
 export function createScreenTime(nativeModule: NativeScreenTime): ScreenTime {
   let authorizationRequest: Promise<void> | null = null;
@@ -34,13 +36,4 @@ export function createScreenTime(nativeModule: NativeScreenTime): ScreenTime {
       return () => subscription.remove();
     },
   };
-}
-
-async function convertErrors<Result>(nativeCall: Promise<Result>): Promise<Result> {
-  try {
-    return await nativeCall;
-  } catch (error) {
-    const { code, message } = parseNativeError(error, SCREEN_TIME_ERROR_CODES);
-    throw new ScreenTimeError(code, message);
-  }
 }

@@ -69,7 +69,10 @@ test('shares one authorization request between overlapping calls', async () => {
 });
 
 test('requests authorization again after a refusal', async () => {
-  const requestAuthorization = jest.fn().mockRejectedValueOnce(createNativeError('refused'));
+  const requestAuthorization = jest
+    .fn()
+    .mockRejectedValueOnce(createNativeError('refused'))
+    .mockResolvedValue(undefined);
   const screenTime = createScreenTime({ requestAuthorization });
   await Promise.allSettled([screenTime.requestAuthorization()]);
 
