@@ -17,7 +17,7 @@ import type { RootScreenProps } from './routes';
 export function AppPickerScreen({ navigation }: RootScreenProps<'AppPicker'>): ReactElement {
   const selection = useSelector(selectSelection);
   const isAuthorized = useSelector(selectIsAuthorized);
-  const { pickApps, errorMessage } = useSelectionEditor(() =>
+  const { pickApps, discardDraft, errorMessage } = useSelectionEditor(() =>
     navigation.popTo('Tabs', { screen: 'Home' }),
   );
 
@@ -31,7 +31,7 @@ export function AppPickerScreen({ navigation }: RootScreenProps<'AppPicker'>): R
         </>
       }
     >
-      <AuthorizationBanner onGranted={() => navigation.replace('AppPicker')} />
+      <AuthorizationBanner onGranted={discardDraft} />
       {selection.entries.length === 0 ? (
         <SelectionIntro />
       ) : (

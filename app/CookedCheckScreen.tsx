@@ -21,6 +21,7 @@ export function CookedCheckScreen({ navigation }: RootScreenProps<'CookedCheck'>
 
   async function saveAnswers(allAnswers: boolean[]): Promise<void> {
     const isSaved = await runAction(saveCookedCheck(allAnswers));
+    if (!navigation.isFocused()) return;
     if (isSaved) navigation.replace('CookedVerdict', { score: getScore(allAnswers) });
     else setAnswers(allAnswers.slice(0, -1));
   }

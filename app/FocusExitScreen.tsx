@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useSelector } from 'react-redux';
 
 import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRunAction } from '@/hooks/useRunAction';
 import { cancelFocusSession } from '@/store/actions/focusSession';
 import { selectRunningFocusSession } from '@/store/selectors';
@@ -10,16 +11,17 @@ import type { RootScreenProps } from './routes';
 
 export function FocusExitScreen({ navigation, route }: RootScreenProps<'FocusExit'>): ReactElement {
   const runAction = useRunAction();
+  const closeScreen = useCloseScreen();
   const isRunning = useSelector(selectRunningFocusSession) !== null;
 
   // Covers both a cancellation and a timer that ends during the challenges.
   useEffect(() => {
-    if (!isRunning && navigation.isFocused()) navigation.goBack();
-  }, [isRunning, navigation]);
+    if (!isRunning) closeScreen();
+  }, [closeScreen, isRunning]);
 
   async function cancelSession(): Promise<void> {
     const isCancelled = await runAction(cancelFocusSession());
-    if (!isCancelled) navigation.goBack();
+    if (!isCancelled) closeScreen();
   }
 
   return (

@@ -7,6 +7,7 @@ import { Headline } from '@/components/Headline';
 import { IconBadge } from '@/components/IconBadge';
 import type { RowProps } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRunAction } from '@/hooks/useRunAction';
 import { requestNotificationPermission } from '@/store/actions/permissions';
 
@@ -30,10 +31,11 @@ export function NotificationPromptScreen({
   navigation,
 }: RootScreenProps<'NotificationPrompt'>): ReactElement {
   const runAction = useRunAction();
+  const closeScreen = useCloseScreen();
 
   async function requestPermission(): Promise<void> {
     await runAction(requestNotificationPermission());
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

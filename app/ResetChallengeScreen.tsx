@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRunAction } from '@/hooks/useRunAction';
 import { resetAllData } from '@/store/actions/storage';
 
@@ -10,11 +11,12 @@ export function ResetChallengeScreen({
   navigation,
 }: RootScreenProps<'ResetChallenge'>): ReactElement {
   const runAction = useRunAction();
+  const closeScreen = useCloseScreen();
 
   async function resetData(): Promise<void> {
     // A successful reset replaces the whole navigator with onboarding.
     const isReset = await runAction(resetAllData());
-    if (!isReset) navigation.goBack();
+    if (!isReset) closeScreen();
   }
 
   return (

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
@@ -50,7 +51,7 @@ export function RootNavigator(): ReactElement {
 
   const pushOptions: StackNavigationOptions = {
     headerShown: false,
-    cardStyle: { flex: 1 },
+    cardStyle: styles.card,
     animation: isMotionReduced ? 'fade' : 'slide_from_right',
   };
   // A modal screen closes only through its buttons, which count cancellations and protect drafts.
@@ -61,7 +62,18 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={THEME} onReady={hideSplashScreen} onStateChange={closeSheet}>
-      <Stack.Navigator screenOptions={pushOptions}>
+      <Stack.Navigator
+        screenOptions={pushOptions}
+        screenLayout={({ children, navigation }) => (
+          <View
+            collapsable={false}
+            onAccessibilityEscape={() => navigation.canGoBack() && navigation.goBack()}
+            style={styles.card}
+          >
+            {children}
+          </View>
+        )}
+      >
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -92,3 +104,7 @@ export function RootNavigator(): ReactElement {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

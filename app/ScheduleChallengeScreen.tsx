@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRunAction } from '@/hooks/useRunAction';
 import { changeSchedule } from '@/store/actions/schedule';
 
@@ -14,11 +15,12 @@ export function ScheduleChallengeScreen({
 }: RootScreenProps<'ScheduleChallenge'>): ReactElement {
   const { change } = route.params;
   const runAction = useRunAction();
+  const closeScreen = useCloseScreen();
 
   async function applyChange(): Promise<void> {
     const isSaved = await runAction(changeSchedule(change, { isChallengePassed: true }));
-    if (isSaved) navigation.popToTop();
-    else navigation.goBack();
+    if (isSaved && navigation.isFocused()) navigation.popToTop();
+    else closeScreen();
   }
 
   return (

@@ -17,6 +17,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { WORKDAYS } from '@/domain/schedule';
 import { scheduleSchema, type ScheduleValues } from '@/domain/scheduleSchema';
 import type { ScheduleTemplate } from '@/domain/scheduleTemplates';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { selectSchedules } from '@/store/selectors';
 import { playHaptic } from '@/utils/haptics';
 
@@ -34,6 +35,7 @@ export function ScheduleEditorScreen({
   navigation,
   route,
 }: RootScreenProps<'ScheduleEditor'>): ReactElement {
+  const closeScreen = useCloseScreen();
   const isNew = route.params === undefined;
   const [id] = useState(() => route.params?.scheduleId ?? nanoid());
   const schedule = useSelector(selectSchedules).find((candidate) => candidate.id === id);
@@ -56,7 +58,7 @@ export function ScheduleEditorScreen({
   }
 
   async function saveSchedule(values: ScheduleValues): Promise<void> {
-    if (await applyChange({ type: 'save', id, values })) navigation.goBack();
+    if (await applyChange({ type: 'save', id, values })) closeScreen();
   }
 
   return (

@@ -5,6 +5,7 @@ import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
 import { DurationStep } from '@/components/unlock/DurationStep';
 import { useOverlay } from '@/context/OverlayContext';
 import type { ChallengeType } from '@/domain/records';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRunAction } from '@/hooks/useRunAction';
 import { cancelUnlockAttempt, startUnlock } from '@/store/actions/unlock';
 import type { RootState } from '@/store/createAppStore';
@@ -13,10 +14,11 @@ import { getViolationMessage } from '@/utils/errorMessage';
 
 import type { RootScreenProps } from './routes';
 
-export function UnlockScreen({ navigation, route }: RootScreenProps<'Unlock'>): ReactElement {
+export function UnlockScreen({ route }: RootScreenProps<'Unlock'>): ReactElement {
   const { token } = route.params;
   const { showToast } = useOverlay();
   const runAction = useRunAction();
+  const closeScreen = useCloseScreen();
   const [durationMin, setDurationMin] = useState(useSelector(selectSettings).defaultUnlockMin);
   const [isChallengeStarted, setIsChallengeStarted] = useState(false);
   const isClosingRef = useRef(false);
@@ -31,8 +33,8 @@ export function UnlockScreen({ navigation, route }: RootScreenProps<'Unlock'>): 
     if (!violationMessage || isClosingRef.current) return;
     isClosingRef.current = true;
     showToast(violationMessage, 'info');
-    navigation.goBack();
-  }, [navigation, showToast, violationMessage]);
+    closeScreen();
+  }, [closeScreen, showToast, violationMessage]);
 
   async function unlockApp(challengeType: ChallengeType): Promise<void> {
     if (isClosingRef.current) return;
@@ -41,13 +43,13 @@ export function UnlockScreen({ navigation, route }: RootScreenProps<'Unlock'>): 
       startUnlock({ appToken: token, durationMin, challengeType }),
     );
     if (isUnlocked) showToast('Unlocked. You can open it now.', 'success');
-    navigation.goBack();
+    closeScreen();
   }
 
   function cancelUnlock(): void {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
-    navigation.goBack();
+    closeScreen();
     void runAction(cancelUnlockAttempt());
   }
 

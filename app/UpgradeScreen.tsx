@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { selectIsPremium } from '@/store/selectors';
 
 import type { RootScreenProps } from './routes';
@@ -29,6 +30,7 @@ const PREMIUM_FEATURES: RowProps[] = [
 
 export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>): ReactElement {
   const isPremium = useSelector(selectIsPremium);
+  const isShortScreen = useIsShortScreen();
 
   function continueFlow(): void {
     if (route.params) navigation.replace(route.params.nextRoute);
@@ -49,9 +51,9 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
     );
   }
   return (
-    <Screen header={<ScreenHeader onClose={navigation.goBack} />}>
+    <Screen header={<ScreenHeader onClose={navigation.goBack} />} footer={<PurchasePanel />}>
       <CenteredContent gap={spacing.medium}>
-        <AnimatedFlame tierName="Inferno" size={88} />
+        {!isShortScreen && <AnimatedFlame tierName="Inferno" size={96} />}
         <Headline
           title="Thrice Premium"
           size={52}
@@ -61,7 +63,6 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
       <CenteredContent>
         <FeatureList features={PREMIUM_FEATURES} />
       </CenteredContent>
-      <PurchasePanel />
     </Screen>
   );
 }

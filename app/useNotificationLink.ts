@@ -12,11 +12,11 @@ export function useNotificationLink(navigation: RootScreenProps<'Tabs'>['navigat
   useEffect(
     () =>
       notifications.onOpen(() => {
-        navigation.setParams({ screen: 'Home' });
         // A one-time screen would not return, so it stays open above Home.
         const { routes } = navigation.getState();
         const hasOneTimeScreen = routes.some((route) => ONE_TIME_ROUTES.includes(route.name));
-        if (routes.length > 1 && !hasOneTimeScreen) navigation.popToTop();
+        if (hasOneTimeScreen || routes.length === 1) navigation.setParams({ screen: 'Home' });
+        else navigation.popTo('Tabs', { screen: 'Home' });
       }),
     [navigation, notifications],
   );

@@ -9,7 +9,7 @@ import { selectIsAuthorized } from '@/store/selectors';
 import { Banner } from './Banner';
 
 interface AuthorizationBannerProps {
-  /** A new grant voids the old tokens, so the caller opens the App Picker. */
+  /** A new grant voids the old tokens, so the user must pick apps again. */
   onGranted: () => void;
 }
 
@@ -26,7 +26,7 @@ export function AuthorizationBanner({ onGranted }: AuthorizationBannerProps): Re
   return (
     <Banner
       title="Screen Time access is off"
-      message="Nothing is locked until you turn it back on."
+      message="Nothing is locked until you allow it."
       actions={[
         { label: 'Allow access', onPress: grantAccess },
         { label: 'Open Settings', onPress: () => device.openSettings() },

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { colors } from '@/constants/colors';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 
 import { AppText } from './AppText';
 
@@ -11,10 +11,7 @@ interface ErrorTextProps {
 }
 
 export function ErrorText({ message, align }: ErrorTextProps): ReactElement | null {
-  // iOS has no live regions, so VoiceOver needs an explicit announcement.
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useScreenReaderMessage(message);
 
   if (!message) return null;
   return (

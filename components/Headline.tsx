@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 
 import { AppText } from './AppText';
 import { DisplayText } from './DisplayText';
@@ -16,6 +17,8 @@ interface HeadlineProps {
 
 export function Headline({ title, size, message }: HeadlineProps): ReactElement {
   const lines = title.split('\n');
+  useScreenReaderMessage(`${title}\n${message}`);
+
   return (
     <View style={styles.container}>
       <View accessible accessibilityRole="header" accessibilityLabel={lines.join(' ')}>

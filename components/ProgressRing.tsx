@@ -49,25 +49,38 @@ export function ProgressRing({
 
   return (
     <View style={[styles.container, { width: size, height: size }]}>
-      <Svg width={outerRadius * 2} height={outerRadius * 2} style={styles.ring}>
-        <Defs>
-          <RadialGradient id={glowId} gradientUnits="userSpaceOnUse" cx={0} cy={0} r={outerRadius}>
-            <Stop offset={(radius - glowSpread) / outerRadius} stopColor={color} stopOpacity={0} />
-            <Stop offset={radius / outerRadius} stopColor={color} stopOpacity={0.28} />
-            <Stop offset={1} stopColor={color} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <G fill="none" transform={`translate(${outerRadius} ${outerRadius}) rotate(-90)`}>
-          <Circle r={radius} stroke={colors.fill} strokeWidth={strokeWidth} />
-          <AnimatedCircle {...arcProps} stroke={`url(#${glowId})`} strokeWidth={glowSpread * 2} />
-          <AnimatedCircle
-            {...arcProps}
-            stroke={color}
-            strokeWidth={strokeWidth}
-            strokeLinecap="round"
-          />
-        </G>
-      </Svg>
+      {/* On iOS an Svg ignores its own pointerEvents, and the glow overlaps nearby controls. */}
+      <View style={styles.ring}>
+        <Svg width={outerRadius * 2} height={outerRadius * 2}>
+          <Defs>
+            <RadialGradient
+              id={glowId}
+              gradientUnits="userSpaceOnUse"
+              cx={0}
+              cy={0}
+              r={outerRadius}
+            >
+              <Stop
+                offset={(radius - glowSpread) / outerRadius}
+                stopColor={color}
+                stopOpacity={0}
+              />
+              <Stop offset={radius / outerRadius} stopColor={color} stopOpacity={0.28} />
+              <Stop offset={1} stopColor={color} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <G fill="none" transform={`translate(${outerRadius} ${outerRadius}) rotate(-90)`}>
+            <Circle r={radius} stroke={colors.fill} strokeWidth={strokeWidth} />
+            <AnimatedCircle {...arcProps} stroke={`url(#${glowId})`} strokeWidth={glowSpread * 2} />
+            <AnimatedCircle
+              {...arcProps}
+              stroke={color}
+              strokeWidth={strokeWidth}
+              strokeLinecap="round"
+            />
+          </G>
+        </Svg>
+      </View>
       {children}
     </View>
   );

@@ -67,11 +67,12 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.medium,
     paddingHorizontal: spacing.screenMargin,
-    paddingVertical: spacing.medium,
+    paddingTop: spacing.medium,
+    paddingBottom: 2,
   },
   footer: {
     gap: 10,
     paddingHorizontal: spacing.screenMargin,
-    paddingTop: spacing.tiny,
+    paddingTop: 10,
   },
 });

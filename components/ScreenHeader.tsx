@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -22,6 +23,7 @@ export function ScreenHeader({
   onBack,
   children,
 }: ScreenHeaderProps): ReactElement {
+  useScreenReaderMessage(title);
   return (
     <View style={styles.row}>
       <View style={styles.leading}>

@@ -14,7 +14,7 @@ interface SectionProps {
 export function Section({ title, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <AppText accessibilityRole="header" variant="overline" color={colors.labelSecondary}>
+      <AppText accessibilityRole="header" variant="overline" color={colors.labelOverGlow}>
         {title}
       </AppText>
       {children}

@@ -33,16 +33,12 @@ export function AppIcon({ token, size }: AppIconProps): ReactElement {
   );
 }
 
-export function AppName({ token, fontSize, color, align, isBold }: AppNameProps): ReactElement {
+export function AppName({ token, fontSize, color, align }: AppNameProps): ReactElement {
   const lineHeight = fontSize * APP_NAME_LINE_HEIGHT_RATIO;
   return (
     <Text
       numberOfLines={1}
-      style={[
-        styles.name,
-        isBold && styles.bold,
-        { fontSize, lineHeight, color, textAlign: align },
-      ]}
+      style={[styles.name, { fontSize, lineHeight, color, textAlign: align }]}
     >
       {getSampleApp(parseToken(token).sampleAppId).name}
     </Text>
@@ -52,5 +48,4 @@ export function AppName({ token, fontSize, color, align, isBold }: AppNameProps)
 const styles = StyleSheet.create({
   icon: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   name: { alignSelf: 'stretch', fontFamily: 'Inter-Medium' },
-  bold: { fontFamily: 'Inter-Bold' },
 });

@@ -21,8 +21,6 @@ export interface AppNameProps {
   color: string;
   /** iOS hides the name's width, so `center` is exact only for a name of typical length. */
   align: 'left' | 'center';
-  /** No effect on iOS, which draws the name in the regular system font. */
-  isBold?: boolean;
 }
 
 /** The height of an app name, as a multiple of its `fontSize`. */

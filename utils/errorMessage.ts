@@ -61,12 +61,12 @@ export function getViolationMessage(violation: RuleViolation): string {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof RuleError) return getViolationMessage(error.violation);
   if (error instanceof BillingError) return BILLING_MESSAGES[error.code];
-  if (error instanceof BillingTimeoutError) return 'The App Store is taking too long to answer.';
+  if (error instanceof BillingTimeoutError) return 'The App Store is taking too long.';
   if (error instanceof ScreenTimeError) {
     return SCREEN_TIME_MESSAGES[error.code] ?? SCREEN_TIME_FAILURE_MESSAGE;
   }
   if (error instanceof StorageError) {
-    return 'Couldn’t save, so nothing changed. Check your iPhone’s storage and try again.';
+    return 'Couldn’t save, so nothing changed. Is your iPhone out of space?';
   }
   return 'Something went wrong. Try again.';
 }

@@ -6,6 +6,7 @@ import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { useServices } from '@/context/ServicesContext';
 import { drawArithmeticProblem } from '@/domain/arithmetic';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 import { useShake } from '@/hooks/useShake';
 
 import { AppText } from '../AppText';
@@ -30,6 +31,8 @@ export function ArithmeticChallenge({ onPass }: ArithmeticChallengeProps): React
   const { shakeStyle, startShake } = useShake();
   const { leftOperand, rightOperand } = problem;
   const operator = OPERATORS[problem.operator];
+  const problemLabel = `${leftOperand} ${operator.name} ${rightOperand}`;
+  useScreenReaderMessage(`Solve ${problemLabel}`);
 
   function appendDigit(digit: string): void {
     setIsAnswerWrong(false);
@@ -53,11 +56,7 @@ export function ArithmeticChallenge({ onPass }: ArithmeticChallengeProps): React
         <AppText variant="overline" color={colors.labelOverGlow} isCompact>
           Solve it in your head
         </AppText>
-        <DisplayText
-          accessibilityRole="header"
-          accessibilityLabel={`${leftOperand} ${operator.name} ${rightOperand}`}
-          size={92}
-        >
+        <DisplayText accessibilityRole="header" accessibilityLabel={problemLabel} size={92}>
           {`${leftOperand} ${operator.symbol} ${rightOperand}`}
         </DisplayText>
         <Animated.View style={shakeStyle}>

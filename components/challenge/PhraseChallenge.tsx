@@ -9,10 +9,10 @@ import { useServices } from '@/context/ServicesContext';
 import { comparePhrase, drawPhrase, isPastedEdit, isPhraseMatch } from '@/domain/challenge';
 import { useShake } from '@/hooks/useShake';
 
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { cardStyles } from '../Card';
 import { ErrorText } from '../ErrorText';
+import { PhrasePrompt } from './PhrasePrompt';
 
 const MISMATCH_MESSAGES = {
   letterCase: 'Check your capital letters.',
@@ -42,7 +42,6 @@ export function PhraseChallenge({
 
   const { matchedLength, mismatch } = comparePhrase(phrase, typedText);
   const isMatch = isPhraseMatch(phrase, typedText);
-  const phraseVariant = isHard ? 'sheetTitle' : 'title';
   const mismatchMessage = mismatch && MISMATCH_MESSAGES[mismatch];
 
   function handleChangeText(nextText: string): void {
@@ -59,20 +58,7 @@ export function PhraseChallenge({
   return (
     <>
       <View style={styles.challenge}>
-        <AppText variant="overline" color={colors.labelOverGlow} isCompact>
-          Type this exactly
-        </AppText>
-        <AppText
-          accessibilityLabel={`Phrase: ${phrase}`}
-          variant={phraseVariant}
-          color={colors.labelTertiary}
-          isCompact
-        >
-          <AppText variant={phraseVariant} isCompact>
-            {phrase.slice(0, matchedLength)}
-          </AppText>
-          {phrase.slice(matchedLength)}
-        </AppText>
+        <PhrasePrompt phrase={phrase} matchedLength={matchedLength} isHard={isHard} />
         <Animated.View style={shakeStyle}>
           <TextInput
             accessibilityLabel="Your text"

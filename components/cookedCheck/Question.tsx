@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 
 import { AppText } from '../AppText';
 import { CenteredContent } from '../CenteredContent';
@@ -24,11 +25,7 @@ interface QuestionProps {
 
 export function Question({ questionIndex }: QuestionProps): ReactElement | null {
   const question = QUESTIONS[questionIndex];
-
-  // VoiceOver's focus stays on the answer button while the question changes.
-  useEffect(() => {
-    if (question) AccessibilityInfo.announceForAccessibility(question.text);
-  }, [question]);
+  useScreenReaderMessage(question?.text);
 
   if (!question) return null;
   return (

@@ -29,7 +29,7 @@ export function NotificationDiagnostic(): ReactElement {
       <DiagnosticCard
         isHealthy
         title="Notifications are on"
-        subtitle="An iPhone Focus mode can still hide them."
+        subtitle="Do Not Disturb can still hide them."
       />
     );
   }

@@ -28,7 +28,7 @@ const DIAL_SIZE = 232;
 const STROKE_WIDTH = 14;
 /** The touch area extends past the ring, so that the whole thumb can be dragged. */
 const TOUCH_RADIUS = DIAL_SIZE / 2 + spacing.medium;
-/** Near the center a small movement is a large angle, so touches there are ignored. */
+/** Near the center a small movement is a large angle, so a drag there is ignored. */
 const MIN_TOUCH_DISTANCE = 60;
 
 interface DurationDialProps {
@@ -69,6 +69,7 @@ export function DurationDial({ durationMin, onChange }: DurationDialProps): Reac
         accessibilityLabel="Duration"
         valueText={`${durationMin} minutes`}
         onStep={stepDuration}
+        style={styles.dial}
       >
         <GestureDetector gesture={dragGesture}>
           <View style={styles.touchArea}>
@@ -77,8 +78,6 @@ export function DurationDial({ durationMin, onChange }: DurationDialProps): Reac
               strokeWidth={STROKE_WIDTH}
               progress={durationMin / MAX_FOCUS_MIN}
             >
-              <Digits text={String(durationMin)} size={92} />
-              <EndTime durationMin={durationMin} />
               <View
                 style={[
                   styles.thumb,
@@ -88,6 +87,11 @@ export function DurationDial({ durationMin, onChange }: DurationDialProps): Reac
             </ProgressRing>
           </View>
         </GestureDetector>
+        {/* Above the gesture, so that a drag from the center scrolls the screen. */}
+        <View collapsable={false} style={styles.center}>
+          <Digits text={String(durationMin)} size={92} />
+          <EndTime durationMin={durationMin} />
+        </View>
       </Adjustable>
       <IconButton
         icon="plus"
@@ -103,14 +107,25 @@ function EndTime({ durationMin }: { durationMin: number }): ReactElement {
   const region = useRegion();
   const endTime = addMinutes(useCurrentTime(millisecondsInMinute), durationMin);
   return (
-    <AppText variant="caption" color={colors.labelSecondary} isCompact>
-      minutes · until {formatTime(endTime, region)}
-    </AppText>
+    <View style={styles.endTime}>
+      <AppText variant="caption" color={colors.labelSecondary} align="center" isCompact>
+        minutes · until {formatTime(endTime, region)}
+      </AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.medium },
+  dial: { alignItems: 'center', justifyContent: 'center' },
+  center: {
+    position: 'absolute',
+    width: 140,
+    height: 116,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  endTime: { width: DIAL_SIZE, pointerEvents: 'none' },
   touchArea: { padding: spacing.medium },
   thumb: {
     position: 'absolute',

@@ -6,6 +6,7 @@ import { radius } from '@/constants/spacing';
 import { useServices } from '@/context/ServicesContext';
 import type { LockedEntry, Token, Unlock } from '@/domain/records';
 import { isPendingRemoval } from '@/domain/selection';
+import { isWebsiteToken } from '@/domain/tokens';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -49,6 +50,7 @@ export const AppTile = memo(function AppTile({
   return (
     <View collapsable={false} style={[styles.tile, { width: `${100 / columnCount}%` }]}>
       <Touchable
+        accessibilityLabel={isWebsiteToken(token) ? 'The website named next' : 'The app named next'}
         aria-labelledby={nameId}
         aria-valuetext={isPendingRemoval(entry) ? `${lockState}, leaving your list` : lockState}
         disabled={isDisabled}

@@ -9,6 +9,7 @@ import { getNextMidnight, parseDateKey } from '@/domain/dateKey';
 import { getTierName, MAX_LEVEL } from '@/domain/focusFire';
 import type { DateKey } from '@/domain/records';
 import { useCountdown } from '@/hooks/useCountdown';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useRegion } from '@/hooks/useRegion';
 import {
   selectCurrentDate,
@@ -26,6 +27,7 @@ import { DisplayText } from '../DisplayText';
 
 export function LivesBanner(): ReactElement {
   const region = useRegion();
+  const isShortScreen = useIsShortScreen();
   const currentDate = useSelector(selectCurrentDate);
   const remainingLives = useSelector(selectRemainingLives);
   const restriction = useSelector(selectRestriction);
@@ -43,8 +45,8 @@ export function LivesBanner(): ReactElement {
   }
 
   return (
-    <View style={styles.banner}>
-      <HeartRow filledCount={remainingLives} heartSize={60} />
+    <View style={[styles.banner, !isShortScreen && styles.padded]}>
+      <HeartRow filledCount={remainingLives} heartSize={isShortScreen ? 48 : 60} />
       <DisplayText size={46} style={styles.count}>
         {`${formatCount(remainingLives, 'unlock')} left`}
       </DisplayText>
@@ -62,6 +64,7 @@ function RefillCountdown({ currentDate }: { currentDate: DateKey }): string {
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', gap: 2, paddingVertical: spacing.tiny },
+  banner: { alignItems: 'center', gap: 2 },
+  padded: { paddingVertical: spacing.tiny },
   count: { marginTop: spacing.small },
 });

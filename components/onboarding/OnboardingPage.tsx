@@ -24,7 +24,7 @@ const PAGES: PageContent[] = [
   {
     artwork: <AnimatedFlame tierName="Blaze" size={212} />,
     title: 'Keep a heart.\nFeed the fire.',
-    message: 'Your Focus Fire rises each day you save a heart. Spend all three and it drops.',
+    message: 'Save a heart and your Focus Fire rises. Spend all three and it drops.',
   },
   {
     artwork: <IconBadge name="shield" shape="circle" />,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOverlay } from '@/context/OverlayContext';
+import { useScreenReaderMessage } from '@/hooks/useScreenReaderMessage';
 
 import { Button, type ButtonAction } from '../Button';
 import { StateMessage, type StateMessageProps } from '../StateMessage';
@@ -18,6 +19,8 @@ export function MessageSheet({
   ...messageProps
 }: MessageSheetProps): ReactElement {
   const { closeSheet } = useOverlay();
+  useScreenReaderMessage(`${messageProps.title}\n${messageProps.message}`);
+
   return (
     <>
       <StateMessage {...messageProps} />

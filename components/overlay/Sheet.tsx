@@ -45,7 +45,7 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
       entering={FadeIn.duration(150).reduceMotion(ReduceMotion.Never)}
       exiting={FadeOut.duration(150)}
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.backdrop]}
     >

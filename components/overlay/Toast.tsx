@@ -27,7 +27,7 @@ interface ToastProps {
 }
 
 export function Toast({ content, onClose }: ToastProps): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + spacing.tiny;
   const { icon, color } = TONES[content.tone];
 
   useEffect(() => {

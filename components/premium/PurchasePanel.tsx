@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
 import { MAX_MONITORED_TIME_RANGES } from '@/domain/platformLimits';
 import { purchasePremium, restorePremium } from '@/store/actions/premium';
 
@@ -29,17 +28,18 @@ export function PurchasePanel(): ReactElement {
   }
 
   return (
-    <View style={styles.panel}>
+    <>
       {notice && (
         <Card accessibilityRole="alert">
           <Row {...notice} />
         </Card>
       )}
-      {productState.status === 'failed' ? (
+      {productState.status === 'failed' && !notice && (
         <Card accessibilityRole="alert">
           <Row icon="cloud-off" title="Couldn’t get the price" subtitle={productState.message} />
         </Card>
-      ) : (
+      )}
+      {productState.status !== 'failed' && (
         <Card accessible isHighlighted style={styles.price}>
           <View style={styles.terms}>
             <AppText variant="rowTitle" isCompact>
@@ -63,16 +63,15 @@ export function PurchasePanel(): ReactElement {
         isDisabled={isRunning}
         onPress={() => runRequest(restorePremium())}
       />
-      <AppText variant="footnote" color={colors.labelTertiary} align="center">
+      <AppText variant="footnote" color={colors.labelTertiary} align="center" isCompact>
         Locking apps is always free. Schedules with their own apps can use up to{' '}
         {MAX_MONITORED_TIME_RANGES} different time ranges, an iOS limit.
       </AppText>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 10, marginTop: spacing.small },
   price: { flexDirection: 'row', alignItems: 'center' },
   terms: { flex: 1 },
 });

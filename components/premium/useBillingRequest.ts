@@ -20,7 +20,7 @@ const STATUS_NOTICES: Record<BillingStatus, RowProps> = {
     icon: 'clock',
     iconColor: colors.warning,
     title: 'Waiting for approval',
-    subtitle: 'Premium turns on by itself once the purchase is approved.',
+    subtitle: 'Premium turns on once it’s approved.',
   },
   cancelled: {
     icon: 'x',
@@ -32,7 +32,7 @@ const STATUS_NOTICES: Record<BillingStatus, RowProps> = {
     icon: 'search',
     iconColor: colors.labelSecondary,
     title: 'Nothing to restore',
-    subtitle: 'This Apple Account hasn’t bought Premium.',
+    subtitle: 'No purchase on this Apple Account.',
   },
 };
 

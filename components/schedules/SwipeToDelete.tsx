@@ -35,6 +35,7 @@ export function SwipeToDelete({
     <Swipeable
       ref={swipeableRef}
       enabled={!isDisabled}
+      containerStyle={styles.container}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
@@ -55,6 +56,7 @@ export function SwipeToDelete({
 }
 
 const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
   action: {
     width: 76,
     alignItems: 'center',

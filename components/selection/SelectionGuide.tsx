@@ -11,8 +11,7 @@ const GUIDELINES: RowProps[] = [
     icon: 'alert-triangle',
     iconColor: colors.warning,
     title: 'Leave out the essentials',
-    subtitle:
-      'Don’t lock maps, banking or authenticator apps. You may need them with no hearts left.',
+    subtitle: 'Don’t lock maps, banking or authenticator apps. You may need them in a hurry.',
   },
   {
     icon: 'layers',

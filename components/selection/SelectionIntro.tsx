@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+
 import { CenteredContent } from '../CenteredContent';
 import { Headline } from '../Headline';
 import { IconBadge } from '../IconBadge';
 import { SelectionGuide } from './SelectionGuide';
 
 export function SelectionIntro(): ReactElement {
+  const isShortScreen = useIsShortScreen();
   return (
     <CenteredContent>
-      <IconBadge name="grid" shape="circle" />
+      {!isShortScreen && <IconBadge name="grid" shape="circle" />}
       <Headline
         title="Pick your apps."
         size={56}

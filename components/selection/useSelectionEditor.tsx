@@ -19,6 +19,7 @@ import { MessageSheet } from '../overlay/MessageSheet';
 interface SelectionEditor {
   /** Opens the system picker and saves its result. A rejected pick is kept for the next call. */
   pickApps: () => Promise<void>;
+  discardDraft: () => void;
   errorMessage: string | null;
 }
 
@@ -62,5 +63,10 @@ export function useSelectionEditor(onSaved?: () => void): SelectionEditor {
     );
   }
 
-  return { pickApps: () => pickApps().catch(showError), errorMessage };
+  function discardDraft(): void {
+    setDraftTokens(null);
+    setErrorMessage(null);
+  }
+
+  return { pickApps: () => pickApps().catch(showError), discardDraft, errorMessage };
 }

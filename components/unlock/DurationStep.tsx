@@ -43,7 +43,7 @@ export function DurationStep({
       <CenteredContent gap={spacing.medium}>
         <AppIcon token={token} size={62} />
         <View style={styles.heading}>
-          <AppName token={token} fontSize={28} color={colors.label} align="center" isBold />
+          <AppName token={token} fontSize={28} color={colors.label} align="center" />
           <AppText color={colors.labelSecondary} align="center">
             How long do you need?
           </AppText>

@@ -16,3 +16,12 @@ textarea {
 [data-testid='phone-screen'] * {
   scrollbar-width: none;
 }
+
+/* react-native-web ignores snapToInterval, which stops a wheel on a row on the iPhone. */
+[role='slider'] > div {
+  scroll-snap-type: y mandatory;
+}
+
+[role='slider'] > div > div > div {
+  scroll-snap-align: center;
+}

@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
-import { launchOnboardedApp, readStoredCollection } from '../support/renderApp';
-import { pressButtons } from '../support/userActions';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchOnboardedApp, readStoredCollection, runAndWait } from '../support/renderApp';
+import { getButton, getHeading, pressButtons } from '../support/userActions';
 
 let services;
 
@@ -37,4 +36,13 @@ test('shows a check from the free tier in the history after a purchase', async (
   await pressButtons(/Are You Cooked/, 'History', 'Get Premium', 'Continue');
 
   expect(screen.getByText('Slipping')).toBeOnTheScreen();
+});
+
+test('stays on Home when the check is closed during its save', async () => {
+  await pressButtons('No', 'No', 'No', 'No');
+  const buttons = [getButton('No'), getButton('Close')];
+
+  await runAndWait(() => buttons.forEach((button) => fireEvent.press(button)));
+
+  expect(getHeading('Thrice')).toBeOnTheScreen();
 });

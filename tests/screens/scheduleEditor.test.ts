@@ -123,6 +123,15 @@ describe('closing', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Study');
   });
 
+  test('asks first when a notification leads to Home', async () => {
+    const { notifications } = await openEditor();
+    await typeName('Study');
+
+    await runAndWait(() => notifications.openNotification());
+
+    expect(getHeading('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('drops a chosen template on "Discard"', async () => {
     await openEditor();
     await pressControl('radio', 'Work Mode');
