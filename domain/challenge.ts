@@ -1,3 +1,4 @@
+import { getCommonPrefixLength } from './commonPrefix';
 import { HARD_PHRASES, STANDARD_PHRASES } from './phrases';
 import { drawItem, type RandomSource } from './random';
 import type { ChallengeType } from './records';
@@ -69,9 +70,4 @@ export function isPastedEdit(previousText: string, nextText: string): boolean {
   const reversedNext = [...nextText].slice(prefixLength).reverse();
   const suffixLength = getCommonPrefixLength(reversedPrevious, reversedNext);
   return /\S\s+\S/.test(reversedNext.slice(suffixLength).join(''));
-}
-
-function getCommonPrefixLength(first: string[], second: string[]): number {
-  const mismatchIndex = first.findIndex((character, index) => character !== second[index]);
-  return mismatchIndex === -1 ? first.length : mismatchIndex;
 }

@@ -1,3 +1,4 @@
+import { getCommonPrefixLength } from '@/domain/commonPrefix';
 import type { CollectionName, Collections } from '@/domain/records';
 
 import { COLLECTION_VALIDATORS } from './collectionValidators';
@@ -5,16 +6,38 @@ import { StorageError } from './storageError';
 import { isObject, parseJson } from './validators';
 
 const STORAGE_VERSION = 1;
+const ENVELOPE_START = `{"version":${STORAGE_VERSION},"data":`;
 
 export const KEY_PREFIX = 'thrice.';
 export const COLLECTION_NAMES = Object.keys(COLLECTION_VALIDATORS) as CollectionName[];
+
+type CollectionData = Collections[CollectionName];
+
+export interface StoredValue {
+  data: CollectionData;
+  text: string;
+}
 
 export function getStorageKey(name: CollectionName): string {
   return KEY_PREFIX + name;
 }
 
-export function serializeCollection(data: Collections[CollectionName]): string {
-  return JSON.stringify({ version: STORAGE_VERSION, data });
+/**
+ * History changes only at its end, and serializing years of it would dominate an action. The text
+ * of the leading records that `data` shares with `previous` is therefore reused.
+ */
+export function serializeCollection(data: CollectionData, previous?: StoredValue): string {
+  if (previous && Array.isArray(previous.data) && Array.isArray(data)) {
+    const lastSharedIndex = getCommonPrefixLength(previous.data, data) - 1;
+    const serializeTail = (records: unknown[]): string =>
+      `${JSON.stringify(records.slice(lastSharedIndex)).slice('['.length)}}`;
+    const previousTail = serializeTail(previous.data);
+    const { text } = previous;
+    if (lastSharedIndex >= 0 && text.startsWith(ENVELOPE_START) && text.endsWith(previousTail)) {
+      return text.slice(0, -previousTail.length) + serializeTail(data);
+    }
+  }
+  return `${ENVELOPE_START}${JSON.stringify(data)}}`;
 }
 
 /** Returns null when `text` is malformed. Throws when a newer version of the app wrote it. */

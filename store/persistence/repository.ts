@@ -9,6 +9,7 @@ import {
   KEY_PREFIX,
   parseCollection,
   serializeCollection,
+  type StoredValue,
 } from './format';
 import { StorageError } from './storageError';
 
@@ -16,7 +17,7 @@ const RESET_MARKER_KEY = `${KEY_PREFIX}resetPending`;
 
 /** Reads and writes the collections, and tracks which values the storage already holds. */
 export class Repository {
-  private stored: Partial<Collections> = {};
+  private readonly storedValues = new Map<CollectionName, StoredValue | undefined>();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -31,38 +32,44 @@ export class Repository {
         text: await this.storage.getItem(getStorageKey(name)),
       })),
     );
+    this.storedValues.clear();
     const loaded: Partial<Collections> = {};
     const malformedItems: { name: CollectionName; text: string }[] = [];
     for (const { name, text } of items) {
       if (text === null) continue;
       const data = parseCollection(name, text);
-      if (data === null) malformedItems.push({ name, text });
-      else Object.assign(loaded, { [name]: data });
+      if (data === null) {
+        malformedItems.push({ name, text });
+      } else {
+        Object.assign(loaded, { [name]: data });
+        this.storedValues.set(name, { data, text });
+      }
     }
 
     for (const { name, text } of malformedItems) {
       await this.writeItem(`${KEY_PREFIX}backup.${name}.${nanoid()}`, text);
       await this.storage.removeItem(getStorageKey(name));
     }
-    this.stored = { ...loaded };
     return loaded;
   }
 
   /** Reports whether any collection was loaded, or a write of one was attempted. */
   hasCollections(): boolean {
-    return Object.keys(this.stored).length > 0;
+    return this.storedValues.size > 0;
   }
 
   /** Writes each given collection that differs from the stored one; stops at the first failure. */
   async saveCollections(collections: Partial<Collections>): Promise<void> {
     for (const name of COLLECTION_NAMES) {
       const data = collections[name];
-      if (data === undefined || data === this.stored[name]) continue;
+      const storedValue = this.storedValues.get(name);
+      if (data === undefined || data === storedValue?.data) continue;
+      const text = serializeCollection(data, storedValue);
       // AsyncStorage keeps a rejected value in memory and flushes it with a later write, so after
       // a failure the stored value is unknown and the next save must replace it.
-      this.stored[name] = undefined;
-      await this.writeItem(getStorageKey(name), serializeCollection(data));
-      Object.assign(this.stored, { [name]: data });
+      this.storedValues.set(name, undefined);
+      await this.writeItem(getStorageKey(name), text);
+      this.storedValues.set(name, { data, text });
     }
   }
 
