@@ -17,7 +17,7 @@ import type { RootScreenProps } from './routes';
 export function AppPickerScreen({ navigation }: RootScreenProps<'AppPicker'>): ReactElement {
   const selection = useSelector(selectSelection);
   const isAuthorized = useSelector(selectIsAuthorized);
-  const { pickApps, discardDraft, errorMessage } = useSelectionEditor(() =>
+  const { pickApps, hasDraft, discardDraft, errorMessage } = useSelectionEditor(() =>
     navigation.popTo('Tabs', { screen: 'Home' }),
   );
 
@@ -27,7 +27,11 @@ export function AppPickerScreen({ navigation }: RootScreenProps<'AppPicker'>): R
       footer={
         <>
           <ErrorText message={errorMessage} align="center" />
-          <Button label="Choose apps" isDisabled={!isAuthorized} onPress={pickApps} />
+          <Button
+            label={hasDraft ? 'Review unsaved changes' : 'Choose apps'}
+            isDisabled={!isAuthorized}
+            onPress={pickApps}
+          />
         </>
       }
     >

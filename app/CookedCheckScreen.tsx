@@ -35,6 +35,7 @@ export function CookedCheckScreen({ navigation }: RootScreenProps<'CookedCheck'>
 
   return (
     <Screen
+      stepIndex={answers.length}
       header={
         <ScreenHeader title="Are You Cooked?" onClose={navigation.goBack}>
           <IconButton icon="clock" accessibilityLabel="History" onPress={openHistory} />

@@ -5,7 +5,7 @@ import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRunAction } from '@/hooks/useRunAction';
 import { cancelFocusSession } from '@/store/actions/focusSession';
-import { selectRunningFocusSession } from '@/store/selectors';
+import { selectIsAuthorized, selectRunningFocusSession } from '@/store/selectors';
 
 import type { RootScreenProps } from './routes';
 
@@ -13,11 +13,12 @@ export function FocusExitScreen({ navigation, route }: RootScreenProps<'FocusExi
   const runAction = useRunAction();
   const closeScreen = useCloseScreen();
   const isRunning = useSelector(selectRunningFocusSession) !== null;
+  const isAuthorized = useSelector(selectIsAuthorized);
 
-  // Covers both a cancellation and a timer that ends during the challenges.
+  // Covers a cancellation, a revocation and a timer that ends during the challenges.
   useEffect(() => {
-    if (!isRunning) closeScreen();
-  }, [closeScreen, isRunning]);
+    if (!isRunning || !isAuthorized) closeScreen();
+  }, [closeScreen, isAuthorized, isRunning]);
 
   async function cancelSession(): Promise<void> {
     const isCancelled = await runAction(cancelFocusSession());

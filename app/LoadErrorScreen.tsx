@@ -12,7 +12,7 @@ const MESSAGES: Record<LoadError, StateMessageProps> = {
   readFailed: {
     icon: 'hard-drive',
     title: 'Thrice couldn’t open your data',
-    message: 'Nothing was overwritten. Check your iPhone’s storage, then try again.',
+    message: 'Check that your iPhone has free space, then try again.',
   },
   newerVersion: {
     icon: 'download',

@@ -42,6 +42,7 @@ export function OnboardingScreen(): ReactElement {
   const isLastPage = pageIndex === ONBOARDING_PAGE_COUNT - 1;
   return (
     <Screen
+      stepIndex={pageIndex}
       header={<StepIndicator stepIndex={pageIndex} stepCount={ONBOARDING_STEP_COUNT} />}
       footer={
         <Button

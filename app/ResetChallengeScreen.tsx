@@ -24,7 +24,7 @@ export function ResetChallengeScreen({
       title="Reset all data"
       submitLabel="Erase everything"
       cancelLabel="Keep my data"
-      firstType="phrase"
+      fixedPhrase="I am giving up my Focus Fire, my history and every lock."
       onPass={resetData}
       onCancel={navigation.goBack}
     />

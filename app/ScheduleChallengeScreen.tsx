@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useSelector } from 'react-redux';
 
 import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRunAction } from '@/hooks/useRunAction';
 import { changeSchedule } from '@/store/actions/schedule';
+import { selectIsAuthorized } from '@/store/selectors';
 
 import type { RootScreenProps } from './routes';
 
@@ -16,6 +18,11 @@ export function ScheduleChallengeScreen({
   const { change } = route.params;
   const runAction = useRunAction();
   const closeScreen = useCloseScreen();
+  const isAuthorized = useSelector(selectIsAuthorized);
+
+  useEffect(() => {
+    if (!isAuthorized) closeScreen();
+  }, [closeScreen, isAuthorized]);
 
   async function applyChange(): Promise<void> {
     const isSaved = await runAction(changeSchedule(change, { isChallengePassed: true }));

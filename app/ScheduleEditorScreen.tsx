@@ -46,19 +46,24 @@ export function ScheduleEditorScreen({
     defaultValues: schedule ?? NEW_SCHEDULE_VALUES,
     mode: 'onChange',
   });
-  useDiscardPrompt(id, useFormState({ control }).isDirty);
+  const { isDirty } = useFormState({ control });
+  useDiscardPrompt(id, isDirty);
   const applyChange = useScheduleChange((change) =>
     navigation.navigate('ScheduleChallenge', { change }),
   );
 
   function applyTemplate(nextTemplate: ScheduleTemplate): void {
-    const { name, days, startMin, endMin } = nextTemplate;
+    const { days, startMin, endMin } = nextTemplate;
+    const currentName = getValues('name');
+    const hasTypedName = currentName.trim() !== '' && currentName !== template?.name;
+    const name = hasTypedName ? currentName : nextTemplate.name;
     setTemplate(nextTemplate);
     reset({ ...getValues(), name, days, startMin, endMin }, { keepDefaultValues: true });
   }
 
   async function saveSchedule(values: ScheduleValues): Promise<void> {
-    if (await applyChange({ type: 'save', id, values })) closeScreen();
+    const isUnchanged = !isNew && !isDirty;
+    if (isUnchanged || (await applyChange({ type: 'save', id, values }))) closeScreen();
   }
 
   return (

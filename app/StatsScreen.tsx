@@ -15,7 +15,7 @@ import { colors } from '@/constants/colors';
 import { getTierColor } from '@/constants/tierArtwork';
 import { useServices } from '@/context/ServicesContext';
 import { getTierName } from '@/domain/focusFire';
-import { selectFocusFire, selectSelection } from '@/store/selectors';
+import { selectFocusFire, selectRemainingLives, selectSelection } from '@/store/selectors';
 import { formatCount } from '@/utils/formatCount';
 
 import type { TabScreenProps } from './routes';
@@ -24,12 +24,13 @@ import { useOpenCookedHistory } from './useOpenCookedHistory';
 export function StatsScreen({ navigation }: TabScreenProps<'Stats'>): ReactElement {
   const { device } = useServices();
   const { level } = useSelector(selectFocusFire);
+  const hasLives = useSelector(selectRemainingLives) > 0;
   const { appCount } = useSelector(selectSelection);
   const openCookedHistory = useOpenCookedHistory();
 
   return (
     <Screen header={<TabHeader title="Stats" />} glowColor={getTierColor(getTierName(level))}>
-      <CurrentTier level={level} />
+      <CurrentTier level={level} hasLives={hasLives} />
       <TierLadder level={level} />
       <WeekStats />
       <Section title="History">

@@ -24,7 +24,7 @@ export function TierChangeScreen({
   const isGain = level > previousLevel;
   const flame = <AnimatedFlame tierName={tierName} size={170} />;
   const message = isGain
-    ? `Up from ${previousTierName} to level ${level}. You kept a heart when it counted.`
+    ? `Up from ${previousTierName} to level ${level}. Keep a heart today to keep it burning.`
     : `Down from ${previousTierName} to level ${level}. Keep a heart today and it climbs again.`;
 
   return (

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
 import { DurationStep } from '@/components/unlock/DurationStep';
+import { useEarlyEndTime } from '@/components/unlock/useEarlyEndTime';
 import { useOverlay } from '@/context/OverlayContext';
 import type { ChallengeType } from '@/domain/records';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
@@ -21,6 +22,7 @@ export function UnlockScreen({ route }: RootScreenProps<'Unlock'>): ReactElement
   const closeScreen = useCloseScreen();
   const [durationMin, setDurationMin] = useState(useSelector(selectSettings).defaultUnlockMin);
   const [isChallengeStarted, setIsChallengeStarted] = useState(false);
+  const earlyEndTime = useEarlyEndTime(durationMin);
   const isClosingRef = useRef(false);
 
   const violationMessage = useSelector((state: RootState) => {
@@ -55,7 +57,7 @@ export function UnlockScreen({ route }: RootScreenProps<'Unlock'>): ReactElement
 
   return isChallengeStarted ? (
     <ChallengeFlow
-      title={`Unlock for ${durationMin} min`}
+      title={earlyEndTime ? `Unlock until ${earlyEndTime}` : `Unlock for ${durationMin} min`}
       submitLabel="Unlock"
       cancelLabel="Keep it locked"
       onPass={unlockApp}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useOverlay } from '@/context/OverlayContext';
 import { useServices } from '@/context/ServicesContext';
 import { useRunAction } from '@/hooks/useRunAction';
 import { requestAuthorization } from '@/store/actions/permissions';
@@ -15,11 +16,15 @@ interface AuthorizationBannerProps {
 
 export function AuthorizationBanner({ onGranted }: AuthorizationBannerProps): ReactElement | null {
   const { device } = useServices();
+  const { showToast } = useOverlay();
   const runAction = useRunAction();
   const isAuthorized = useSelector(selectIsAuthorized);
 
   async function grantAccess(): Promise<void> {
-    if (await runAction(requestAuthorization())) onGranted();
+    const isGranted = await runAction(requestAuthorization());
+    if (!isGranted) return;
+    showToast('iOS cleared your list when access was turned off. Choose your apps again.', 'info');
+    onGranted();
   }
 
   if (isAuthorized) return null;

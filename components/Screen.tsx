@@ -7,11 +7,14 @@ import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 
 import { TopGlow } from './artwork/TopGlow';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface ScreenProps {
   header?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
+  /** The current step of a screen whose steps share one footer. */
+  stepIndex?: number;
   glowColor?: string;
   /** False when the content is a list that scrolls itself. */
   isScrollable?: boolean;
@@ -21,6 +24,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  stepIndex = 0,
   glowColor = colors.accent,
   isScrollable = true,
   children,
@@ -53,7 +57,11 @@ export function Screen({
         ) : (
           children
         )}
-        {footer && <View style={[styles.footer, bottomStyle]}>{footer}</View>}
+        {footer && (
+          <DoubleTapGuard stepIndex={stepIndex} style={[styles.footer, bottomStyle]}>
+            {footer}
+          </DoubleTapGuard>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -46,7 +46,7 @@ export function StateMessage({
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.small },
+  title: { maxWidth: '100%', marginTop: spacing.small },
   message: { maxWidth: 310 },
   action: { minWidth: 220, marginVertical: spacing.medium },
 });

@@ -11,16 +11,21 @@ export type ScheduleValues = Pick<
   'name' | 'days' | 'startMin' | 'endMin' | 'appSelectionToken'
 >;
 
+/** Also removes the zero-width characters that pasted text can carry, which `trim` keeps. */
+function trimName(name: string): string {
+  return name.replace(/^[\s\u200B-\u200F]+|[\s\u200B-\u200F]+$/g, '');
+}
+
 /** Counts user-perceived characters, so an emoji of several code points counts as one. */
 export function getScheduleNameLength(name: string): number {
-  return countGraphemes(name.trim());
+  return countGraphemes(trimName(name));
 }
 
 const minuteOfDaySchema = number().required().integer().min(0).lessThan(minutesInDay);
 
 export const scheduleSchema: ObjectSchema<ScheduleValues> = object({
   name: string()
-    .trim()
+    .transform(trimName)
     .required('Give this schedule a name')
     .test(
       'maxLength',

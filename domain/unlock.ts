@@ -27,12 +27,12 @@ export function findUnlockViolation(
   now: Date,
 ): RuleViolation | null {
   if (!isAuthorized(collections.settings)) return { code: 'unauthorized' };
-  const restriction = findRestriction(collections, now);
-  if (restriction) return { code: 'restricted', restrictionName: restriction.name };
   if (!getLockedTokens(collections.selection).includes(token)) return { code: 'notLocked' };
   if (findActiveUnlock(collections.unlocks)?.appToken === token) return { code: 'alreadyUnlocked' };
   const dayRecord = getDayRecord(collections.dayRecords, getDateKey(now));
-  return getRemainingLives(dayRecord) > 0 ? null : { code: 'noLives' };
+  if (getRemainingLives(dayRecord) === 0) return { code: 'noLives' };
+  const restriction = findRestriction(collections, now);
+  return restriction && { code: 'restricted', restrictionName: restriction.name };
 }
 
 /** Returns the start of the schedule that would end an unlock before `plannedEnd`, if any. */

@@ -26,7 +26,8 @@ const RULE_MESSAGES = {
 };
 
 const SCREEN_TIME_MESSAGES: Partial<Record<ScreenTimeErrorCode, string>> = {
-  refused: 'Thrice can’t lock anything without it. It never sees what you do in your apps.',
+  refused:
+    'Access wasn’t allowed, so nothing can be locked. Thrice never sees what you do in your apps.',
   noPasscode: 'Screen Time needs a passcode on this iPhone. Set one in Settings, then try again.',
   noAccount: 'Screen Time needs an iCloud account. Sign in from Settings, then try again.',
   offline: 'iOS needs the internet once to allow Screen Time access. Connect, then try again.',
@@ -50,7 +51,7 @@ export function getViolationMessage(violation: RuleViolation): string {
     case 'tokenLimit': {
       const { excessAppCount: appCount, excessWebsiteCount: websiteCount } = violation;
       const excess = formatTokenCounts({ appCount, websiteCount });
-      return `Remove ${excess}. iOS locks up to ${MAX_TOKENS_PER_KIND} apps and ${MAX_TOKENS_PER_KIND} websites, counting those in schedules and those leaving tomorrow.`;
+      return `Remove ${excess} that you just added. iOS locks up to ${MAX_TOKENS_PER_KIND} apps and ${MAX_TOKENS_PER_KIND} websites, counting those in schedules. Older ones you remove count until tomorrow.`;
     }
     default:
       return RULE_MESSAGES[violation.code];

@@ -11,8 +11,9 @@ export function formatCountdown(durationSec: number): string {
   return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** Returns `2h 14m`. */
+/** Returns `45 min` or `2h 14m`. */
 export function formatShortDuration(durationMin: number): string {
+  if (durationMin < minutesInHour) return `${durationMin} min`;
   return getDurationParts(durationMin)
     .map(({ value, unit }) => `${value}${unit[0]}`)
     .join(' ');

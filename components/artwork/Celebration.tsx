@@ -30,7 +30,7 @@ const PARTICLE_ANIMATIONS = Array.from(
     return {
       animationName: {
         from: { opacity: 1, transform: [{ rotate }, { translateY: -50 }] },
-        to: { opacity: 0, transform: [{ rotate }, { translateY: -130 - (index % 3) * 22 }] },
+        to: { opacity: 0, transform: [{ rotate }, { translateY: -100 - (index % 3) * 9 }] },
       },
       animationDelay: 300,
       animationDuration: 1100,

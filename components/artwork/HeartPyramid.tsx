@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Heart } from './Heart';
+import { GlowingHeart } from './GlowingHeart';
 
 const HEART_SIZE = 112;
 
 export function HeartPyramid(): ReactElement {
   return (
     <View style={styles.pyramid}>
-      <Heart size={HEART_SIZE} isFilled />
+      <GlowingHeart size={HEART_SIZE} isFilled />
       <View style={styles.bottomRow}>
-        <Heart size={HEART_SIZE} isFilled />
-        <Heart size={HEART_SIZE} isFilled />
+        <GlowingHeart size={HEART_SIZE} isFilled />
+        <GlowingHeart size={HEART_SIZE} isFilled />
       </View>
     </View>
   );

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIVES_PER_DAY } from '@/domain/dayRecord';
 
+import { GlowingHeart } from './GlowingHeart';
 import { Heart } from './Heart';
 
 interface HeartRowProps {
   filledCount: number;
   heartSize: number;
+  isGlowing?: boolean;
 }
 
-export function HeartRow({ filledCount, heartSize }: HeartRowProps): ReactElement {
+export function HeartRow({ filledCount, heartSize, isGlowing }: HeartRowProps): ReactElement {
+  const HeartComponent = isGlowing ? GlowingHeart : Heart;
   return (
     <View
       accessible
@@ -19,7 +22,7 @@ export function HeartRow({ filledCount, heartSize }: HeartRowProps): ReactElemen
       style={[styles.row, { gap: heartSize / 5 }]}
     >
       {Array.from({ length: LIVES_PER_DAY }, (_, index) => (
-        <Heart key={index} size={heartSize} isFilled={index < filledCount} />
+        <HeartComponent key={index} size={heartSize} isFilled={index < filledCount} />
       ))}
     </View>
   );

@@ -21,8 +21,8 @@ interface ChallengeFlowProps {
   title: string;
   submitLabel: string;
   cancelLabel: string;
-  /** Replaces the stored type for the first challenge. */
-  firstType?: ChallengeType;
+  /** Requires this phrase instead of a drawn challenge. */
+  fixedPhrase?: string;
   /** Three challenges in a row, with a harder phrase, instead of one. */
   isHard?: boolean;
   /** Called once, with the type of the last challenge. */
@@ -34,7 +34,7 @@ export function ChallengeFlow({
   title,
   submitLabel,
   cancelLabel,
-  firstType,
+  fixedPhrase,
   isHard = false,
   onPass,
   onCancel,
@@ -42,7 +42,9 @@ export function ChallengeFlow({
   const { device } = useServices();
   const dispatch = useAppDispatch();
   const storedType = useSelector(selectSettings).challengeType;
-  const [types] = useState(getChallengeSequence(firstType ?? storedType, isHard ? 3 : 1));
+  const [types] = useState(
+    getChallengeSequence(fixedPhrase ? 'phrase' : storedType, isHard ? 3 : 1),
+  );
   const [stepIndex, setStepIndex] = useState(0);
   const [hasScreenReader, setHasScreenReader] = useState(false);
   const isFinishedRef = useRef(false);
@@ -65,7 +67,7 @@ export function ChallengeFlow({
     isFinishedRef.current = true;
     await onPass(passedType);
     // A failed redraw only repeats the type, so it must not report the passed action as failed.
-    if (!firstType) await dispatch(redrawChallengeType()).catch(() => undefined);
+    if (!fixedPhrase) await dispatch(redrawChallengeType()).catch(() => undefined);
   }
 
   function handleCancel(): void {
@@ -84,6 +86,7 @@ export function ChallengeFlow({
       {type === 'math' && <ArithmeticChallenge key={stepIndex} onPass={() => handlePass('math')} />}
       {type === 'phrase' && (
         <PhraseChallenge
+          fixedPhrase={fixedPhrase}
           isHard={isHard}
           submitLabel={isLastStep ? submitLabel : 'Next'}
           onPass={() => handlePass('phrase')}

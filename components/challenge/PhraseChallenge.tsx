@@ -22,18 +22,20 @@ const MISMATCH_MESSAGES = {
 };
 
 interface PhraseChallengeProps {
+  fixedPhrase: string | undefined;
   isHard: boolean;
   submitLabel: string;
   onPass: () => void;
 }
 
 export function PhraseChallenge({
+  fixedPhrase,
   isHard,
   submitLabel,
   onPass,
 }: PhraseChallengeProps): ReactElement {
   const { getRandomNumber } = useServices();
-  const [phrase] = useState(() => drawPhrase(isHard, getRandomNumber));
+  const [phrase] = useState(() => fixedPhrase ?? drawPhrase(isHard, getRandomNumber));
   const [typedText, setTypedText] = useState('');
   const [isPasteRejected, setIsPasteRejected] = useState(false);
   // Fast typing delivers several edits before the next render, so state would be stale.
@@ -42,7 +44,12 @@ export function PhraseChallenge({
 
   const { matchedLength, mismatch } = comparePhrase(phrase, typedText);
   const isMatch = isPhraseMatch(phrase, typedText);
-  const mismatchMessage = mismatch && MISMATCH_MESSAGES[mismatch];
+
+  function getErrorMessage(): string | null {
+    if (isPasteRejected) return 'Pasting doesn’t count. Type it out.';
+    if (mismatch) return MISMATCH_MESSAGES[mismatch];
+    return matchedLength === phrase.length - 1 ? 'Finish with the last punctuation mark.' : null;
+  }
 
   function handleChangeText(nextText: string): void {
     const isPasted = isPastedEdit(acceptedTextRef.current, nextText);
@@ -80,9 +87,7 @@ export function PhraseChallenge({
             style={[cardStyles.card, styles.input, isMatch && styles.matchedInput]}
           />
         </Animated.View>
-        <ErrorText
-          message={isPasteRejected ? 'Pasting doesn’t count. Type it out.' : mismatchMessage}
-        />
+        <ErrorText message={getErrorMessage()} />
       </View>
       <Button label={submitLabel} isDisabled={!isMatch} onPress={onPass} />
     </>

@@ -3,9 +3,9 @@ import { useSelector } from 'react-redux';
 
 import { useOverlay } from '@/context/OverlayContext';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useRunAction } from '@/hooks/useRunAction';
-import { inspectLocks, reapplyLocks, type LockReport } from '@/store/actions/diagnostics';
+import { inspectLocks, type LockReport } from '@/store/actions/diagnostics';
 import { selectData } from '@/store/selectors';
+import { reconcileState } from '@/store/writePath';
 
 import { DiagnosticCard, type Diagnosis } from './DiagnosticCard';
 
@@ -32,7 +32,6 @@ interface LockDiagnosticProps {
 export function LockDiagnostic({ onChooseApps }: LockDiagnosticProps): ReactElement | null {
   const { showToast } = useOverlay();
   const dispatch = useAppDispatch();
-  const runAction = useRunAction();
   const data = useSelector(selectData);
   const [report, setReport] = useState<LockReport | null>(null);
 
@@ -40,8 +39,11 @@ export function LockDiagnostic({ onChooseApps }: LockDiagnosticProps): ReactElem
     void dispatch(inspectLocks()).then(setReport);
   }, [dispatch, data]);
 
-  async function handleReapply(): Promise<void> {
-    if (await runAction(reapplyLocks())) showToast('Locks reapplied', 'success');
+  async function reapplyLocks(): Promise<void> {
+    await dispatch(reconcileState());
+    const { isHealthy, title } = getDiagnosis(await dispatch(inspectLocks()));
+    if (isHealthy) showToast('Locks reapplied', 'success');
+    else showToast(title, 'error');
   }
 
   if (!report) return null;
@@ -59,7 +61,7 @@ export function LockDiagnostic({ onChooseApps }: LockDiagnosticProps): ReactElem
     <DiagnosticCard
       {...getDiagnosis(report)}
       remedies={[
-        { label: 'Reapply locks', onPress: handleReapply },
+        { label: 'Reapply locks', onPress: reapplyLocks },
         { label: 'Pick apps again', onPress: onChooseApps },
       ]}
     />

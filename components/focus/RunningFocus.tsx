@@ -67,6 +67,9 @@ export function RunningFocus({ session, onChooseApps, onCancel }: RunningFocusPr
             </AppText>
           </View>
         )}
+        {isAuthorized && tokens.length === 0 && (
+          <Button label="Choose apps to lock" onPress={onChooseApps} />
+        )}
       </CenteredContent>
     </Screen>
   );

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { spacing } from '@/constants/spacing';
+import { useOverlay } from '@/context/OverlayContext';
 import type { Token } from '@/domain/records';
+import type { RootState } from '@/store/createAppStore';
 import {
   selectActiveUnlock,
   selectIsAuthorized,
   selectRemainingLives,
   selectRestriction,
   selectSelection,
+  selectUnlockViolation,
 } from '@/store/selectors';
 import { getPyramidRows } from '@/utils/pyramid';
 
 import { AppTile } from './AppTile';
-import { useTilePress } from './useTilePress';
+import { TileSheet } from './TileSheet';
 
 const MAX_CELL_WIDTH = 80;
 
@@ -28,7 +31,13 @@ export function AppPyramid({ onUnlock }: AppPyramidProps): ReactElement {
   const isAuthorized = useSelector(selectIsAuthorized);
   const isRestricted = useSelector(selectRestriction) !== null;
   const hasLives = useSelector(selectRemainingLives) > 0;
-  const handleTilePress = useTilePress(onUnlock);
+  const store = useStore<RootState>();
+  const { showSheet } = useOverlay();
+
+  function handleTilePress(token: Token): void {
+    if (selectUnlockViolation(store.getState(), token)) showSheet(<TileSheet token={token} />);
+    else onUnlock(token);
+  }
 
   const rows = getPyramidRows(entries);
   const columnCount = Math.max(...rows.map((row) => row.length));

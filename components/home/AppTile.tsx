@@ -59,9 +59,9 @@ export const AppTile = memo(function AppTile({
         style={[styles.icon, { width: iconSize, height: iconSize }]}
       >
         <View style={isDimmed && !unlock && styles.dimmed}>
-          <AppIcon token={token} size={unlock ? iconSize * 0.66 : iconSize} />
+          <AppIcon token={token} size={unlock ? iconSize * 0.58 : iconSize} />
         </View>
-        {unlock && <UnlockCountdown unlock={unlock} size={iconSize * 1.16} />}
+        {unlock && <UnlockCountdown unlock={unlock} size={iconSize * 1.1} />}
         {lockState === 'Locked' && (
           <View style={[styles.badge, { padding: iconSize * 0.07 }]}>
             <Icon name="lock" size={Math.round(iconSize * 0.19)} color={colors.label} />

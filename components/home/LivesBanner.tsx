@@ -7,10 +7,9 @@ import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { getNextMidnight, parseDateKey } from '@/domain/dateKey';
 import { getTierName, MAX_LEVEL } from '@/domain/focusFire';
-import type { DateKey } from '@/domain/records';
+import type { IsoDateTime } from '@/domain/records';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { useRegion } from '@/hooks/useRegion';
 import {
   selectCurrentDate,
   selectFocusFire,
@@ -19,34 +18,36 @@ import {
 } from '@/store/selectors';
 import { formatCount } from '@/utils/formatCount';
 import { formatDuration } from '@/utils/formatDuration';
-import { formatUpcomingTime } from '@/utils/formatTime';
 
 import { AppText } from '../AppText';
 import { HeartRow } from '../artwork/HeartRow';
 import { DisplayText } from '../DisplayText';
+import { useResumeMessage } from './useResumeMessage';
 
 export function LivesBanner(): ReactElement {
-  const region = useRegion();
+  const resumeMessage = useResumeMessage();
   const isShortScreen = useIsShortScreen();
   const currentDate = useSelector(selectCurrentDate);
   const remainingLives = useSelector(selectRemainingLives);
   const restriction = useSelector(selectRestriction);
   const { level, tierName } = useSelector(selectFocusFire);
 
+  const midnight = getNextMidnight(parseDateKey(currentDate)).toISOString();
+  const isRestrictedAtMidnight =
+    restriction !== null &&
+    (restriction.unlocksResumeAt === null || restriction.unlocksResumeAt > midnight);
+
   function getHint(): string | ReactElement {
-    if (remainingLives === 0) return <RefillCountdown currentDate={currentDate} />;
-    if (restriction?.unlocksResumeAt) {
-      const time = formatUpcomingTime(new Date(restriction.unlocksResumeAt), currentDate, region);
-      return `You can unlock again at ${time}`;
-    }
-    if (restriction) return 'Your schedules cover the whole week';
+    if (remainingLives === 0 && !isRestrictedAtMidnight)
+      return <RefillCountdown endsAt={midnight} />;
+    if (resumeMessage) return resumeMessage;
     const goal = level === MAX_LEVEL ? `stay ${tierName}` : `reach ${getTierName(level + 1)}`;
     return `Keep one until midnight to ${goal}`;
   }
 
   return (
     <View style={[styles.banner, !isShortScreen && styles.padded]}>
-      <HeartRow filledCount={remainingLives} heartSize={isShortScreen ? 48 : 60} />
+      <HeartRow filledCount={remainingLives} heartSize={isShortScreen ? 48 : 60} isGlowing />
       <DisplayText size={46} style={styles.count}>
         {`${formatCount(remainingLives, 'unlock')} left`}
       </DisplayText>
@@ -57,9 +58,8 @@ export function LivesBanner(): ReactElement {
   );
 }
 
-function RefillCountdown({ currentDate }: { currentDate: DateKey }): string {
-  const midnight = getNextMidnight(parseDateKey(currentDate));
-  const remainingMin = useCountdown(midnight.toISOString(), millisecondsInMinute);
+function RefillCountdown({ endsAt }: { endsAt: IsoDateTime }): string {
+  const remainingMin = useCountdown(endsAt, millisecondsInMinute);
   return `Three more in ${formatDuration(remainingMin)}`;
 }
 

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   countdown: { position: 'absolute', alignItems: 'center' },
   label: {
     position: 'absolute',
-    bottom: -5,
+    bottom: -4,
     paddingHorizontal: 5,
     borderRadius: radius.full,
     borderWidth: 2,

@@ -10,12 +10,12 @@ import { StateMessage, type StateMessageProps } from '../StateMessage';
 interface MessageSheetProps extends Omit<StateMessageProps, 'action'> {
   /** Omitted for a notice that only informs. */
   confirmAction?: ButtonAction;
-  dismissLabel: string;
+  dismissLabel?: string;
 }
 
 export function MessageSheet({
   confirmAction,
-  dismissLabel,
+  dismissLabel = 'OK',
   ...messageProps
 }: MessageSheetProps): ReactElement {
   const { closeSheet } = useOverlay();

@@ -64,8 +64,7 @@ export function PurchasePanel(): ReactElement {
         onPress={() => runRequest(restorePremium())}
       />
       <AppText variant="footnote" color={colors.labelTertiary} align="center" isCompact>
-        Locking apps is always free. Schedules with their own apps can use up to{' '}
-        {MAX_MONITORED_TIME_RANGES} different time ranges, an iOS limit.
+        {`Locking apps is always free. For schedules that add their own apps, iOS allows ${MAX_MONITORED_TIME_RANGES} different time slots.`}
       </AppText>
     </>
   );

@@ -31,7 +31,7 @@ export function LockedAppList({ selection }: LockedAppListProps): ReactElement {
           </View>
           {isPendingRemoval(entry) && (
             <AppText variant="caption" color={colors.warning} isCompact>
-              Leaving
+              Leaves after midnight
             </AppText>
           )}
         </View>

@@ -19,6 +19,7 @@ import { MessageSheet } from '../overlay/MessageSheet';
 interface SelectionEditor {
   /** Opens the system picker and saves its result. A rejected pick is kept for the next call. */
   pickApps: () => Promise<void>;
+  hasDraft: boolean;
   discardDraft: () => void;
   errorMessage: string | null;
 }
@@ -36,7 +37,7 @@ export function useSelectionEditor(onSaved?: () => void): SelectionEditor {
   }
 
   function saveTokens(tokens: Token[]): Promise<void> {
-    return dispatch(saveSelection(tokens)).then(onSaved, showError);
+    return dispatch(saveSelection(tokens)).then(discardDraft).then(onSaved, showError);
   }
 
   async function pickApps(): Promise<void> {
@@ -68,5 +69,10 @@ export function useSelectionEditor(onSaved?: () => void): SelectionEditor {
     setErrorMessage(null);
   }
 
-  return { pickApps: () => pickApps().catch(showError), discardDraft, errorMessage };
+  return {
+    pickApps: () => pickApps().catch(showError),
+    hasDraft: draftTokens !== null,
+    discardDraft,
+    errorMessage,
+  };
 }

@@ -11,10 +11,16 @@ import { DisplayText } from '../DisplayText';
 
 interface CurrentTierProps {
   level: number;
+  hasLives: boolean;
 }
 
-export function CurrentTier({ level }: CurrentTierProps): ReactElement {
-  const goal = level === MAX_LEVEL ? 'the highest tier' : `next up, ${getTierName(level + 1)}`;
+function getOutlook(level: number, hasLives: boolean): string {
+  if (hasLives)
+    return level === MAX_LEVEL ? 'the highest tier' : `next up, ${getTierName(level + 1)}`;
+  return level === 0 ? 'a fresh start tomorrow' : `drops to ${getTierName(level - 1)} tonight`;
+}
+
+export function CurrentTier({ level, hasLives }: CurrentTierProps): ReactElement {
   return (
     <View accessible style={styles.container}>
       <AnimatedFlame tierName={getTierName(level)} size={96} />
@@ -22,7 +28,7 @@ export function CurrentTier({ level }: CurrentTierProps): ReactElement {
         {getTierName(level)}
       </DisplayText>
       <AppText variant="caption" color={colors.labelOverGlow} align="center">
-        {`Focus Fire level ${level} · ${goal}`}
+        {`Focus Fire level ${level} · ${getOutlook(level, hasLives)}`}
       </AppText>
     </View>
   );

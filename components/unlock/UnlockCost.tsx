@@ -1,26 +1,16 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
-import { findEarlyEnd } from '@/domain/unlock';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useRegion } from '@/hooks/useRegion';
-import {
-  selectActiveUnlock,
-  selectFocusFire,
-  selectRemainingLives,
-  selectSchedules,
-} from '@/store/selectors';
-import { formatTime } from '@/utils/formatTime';
+import { selectActiveUnlock, selectFocusFire, selectRemainingLives } from '@/store/selectors';
 
 import { AppText } from '../AppText';
 import { HeartRow } from '../artwork/HeartRow';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { useEarlyEndTime } from './useEarlyEndTime';
 
 interface UnlockCostProps {
   durationMin: number;
@@ -36,18 +26,13 @@ function getCostMessage(livesAfterUnlock: number, level: number): string {
 }
 
 export function UnlockCost({ durationMin }: UnlockCostProps): ReactElement {
-  const region = useRegion();
   const livesAfterUnlock = Math.max(useSelector(selectRemainingLives) - 1, 0);
   const { level } = useSelector(selectFocusFire);
-  const schedules = useSelector(selectSchedules);
   const activeUnlock = useSelector(selectActiveUnlock);
-
-  // The challenge takes time too, so a schedule in the following minute also counts.
-  const now = new Date(useCurrentTime(millisecondsInMinute));
-  const earlyEnd = findEarlyEnd(schedules, now, addMinutes(now, durationMin + 1));
+  const earlyEndTime = useEarlyEndTime(durationMin);
   const warnings = [
     activeUnlock && 'The app that’s open now will lock again.',
-    earlyEnd && `A schedule will cut this short at ${formatTime(earlyEnd, region)}.`,
+    earlyEndTime && `A schedule will cut this short at ${earlyEndTime}.`,
   ].filter((warning) => warning !== null);
 
   return (

@@ -1,8 +1,5 @@
-import { ScreenTimeError } from '@/services/screenTime';
-
 import type { AppThunk } from '../createAppStore';
 import { selectActiveUnlock, selectSelection, selectStatus } from '../selectors';
-import { reconcileState } from '../writePath';
 
 export interface LockReport {
   /** Null when the count could not be read. */
@@ -21,13 +18,4 @@ export function inspectLocks(): AppThunk<LockReport> {
         selectSelection(getState()).entries.length - (selectActiveUnlock(getState()) ? 1 : 0),
       hasSyncFailed: selectStatus(getState()).hasSyncFailed,
     }));
-}
-
-export function reapplyLocks(): AppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(reconcileState());
-    if (selectStatus(getState()).hasSyncFailed) {
-      throw new ScreenTimeError('unknown', 'syncScreenTime reported a failed step');
-    }
-  };
 }

@@ -42,6 +42,7 @@ describe('phrase', () => {
   test.each([
     ['letter case', (phrase) => phrase.toLowerCase(), /capital letters/],
     ['a double space', (phrase) => phrase.replace(' ', '  '), /a space that doesn’t belong/],
+    ['a missing period', (phrase) => phrase.slice(0, -1), /last punctuation mark/],
     ['an emoji', (phrase) => `${phrase} 🙂`, /something extra/],
   ])('names %s as the cause of a mismatch', async (_description, changePhrase, expectedMessage) => {
     await startChallenge('phrase');

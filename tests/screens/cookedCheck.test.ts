@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
 import { launchOnboardedApp, readStoredCollection, runAndWait } from '../support/renderApp';
 import { getButton, getHeading, pressButtons } from '../support/userActions';
 
@@ -45,4 +46,12 @@ test('stays on Home when the check is closed during its save', async () => {
   await runAndWait(() => buttons.forEach((button) => fireEvent.press(button)));
 
   expect(getHeading('Thrice')).toBeOnTheScreen();
+});
+
+test('answers one question on a double tap', async () => {
+  fireEvent.press(getButton('Yes'));
+
+  await pressButtons('Yes');
+
+  expect(screen.getByText('Question 2 of 5')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
   createOnboardedServices,
   launchApp,
   launchOnboardedApp,
+  revokeAuthorization,
 } from '../support/renderApp';
 import {
   adjustControl,
@@ -129,6 +130,15 @@ describe('leaving early', () => {
     await pressButtons('Stay focused', 'Cancel');
 
     expect(screen.getByRole('progressbar')).toHaveAccessibleName('Step 1 of 3');
+  });
+
+  test('closes the challenges on a revocation', async () => {
+    const services = await openFocus({ focusSessions: [mediumSession] });
+    await pressButtons('Cancel');
+
+    await revokeAuthorization(services);
+
+    expect(getButton('Cancel')).toBeDisabled();
   });
 
   test('completes the session when the timer ends during the challenges', async () => {

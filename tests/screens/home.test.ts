@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { APP_A, buildSchedule, buildUnlock } from '../support/records';
+import { APP_A, buildDayRecord, buildSchedule, buildUnlock } from '../support/records';
 import {
   advanceMinutes,
   closeApp,
@@ -11,7 +11,14 @@ import {
   runAndWait,
 } from '../support/renderApp';
 import { ACTIVE_SCHEDULE, TWO_SCHEDULES } from '../support/schedules';
-import { getButton, getHeading, getHearts, openTab, pressButtons } from '../support/userActions';
+import {
+  getButton,
+  getHeading,
+  getHearts,
+  openTab,
+  pressButtons,
+  queryButton,
+} from '../support/userActions';
 
 describe('an unlocked tile', () => {
   test('counts down', async () => {
@@ -123,4 +130,31 @@ test('opens Stats from the Focus Fire badge', async () => {
   await pressButtons(/^Focus Fire/);
 
   expect(getHeading('Stats')).toBeOnTheScreen();
+});
+
+describe('with no lives left', () => {
+  const dayRecords = [buildDayRecord('2026-03-11', 3)];
+
+  test('a tap during a schedule reports the lives', async () => {
+    await launchOnboardedApp({ dayRecords, schedules: [ACTIVE_SCHEDULE] });
+
+    await pressButtons(/Glimpse/);
+
+    expect(getHeading('No unlocks left. Back tomorrow')).toBeOnTheScreen();
+  });
+
+  test('an overnight schedule delays the next unlock past midnight', async () => {
+    await launchOnboardedApp({ dayRecords, schedules: [buildSchedule('09:00', '06:00')] });
+
+    expect(screen.getByText('You can unlock again at 6:00 AM tomorrow')).toBeOnTheScreen();
+  });
+
+  test('the open sheet closes at midnight', async () => {
+    const services = await launchOnboardedApp({ dayRecords });
+    await pressButtons(/Glimpse/);
+
+    await advanceMinutes(services, 14 * 60);
+
+    expect(queryButton('OK')).toBeNull();
+  });
 });

@@ -52,6 +52,7 @@ test('trims a name and keeps its script and emoji', async () => {
 });
 
 test.each([
+  ['\u200B', 'Give this schedule a name'],
   ['   ', 'Give this schedule a name'],
   ['x'.repeat(31), 'Use 30 characters or fewer'],
 ])('refuses the name "%s" and keeps it in the field', async (name, expectedMessage) => {
@@ -62,6 +63,15 @@ test.each([
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   expect(screen.getByLabelText('Name')).toHaveProp('value', name);
+});
+
+test('keeps a typed name when a template is chosen', async () => {
+  await openEditor();
+  await typeName('Study');
+
+  await pressControl('radio', 'Work Mode');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Study');
 });
 
 test('requires at least one day', async () => {

@@ -79,9 +79,15 @@ describe('an active schedule', () => {
     expect(getHeading('No schedules yet')).toBeOnTheScreen();
   });
 
+  test('needs no challenge to save without edits', async () => {
+    await pressButtons(/^Work/, 'Save schedule');
+
+    expect(getHeading('Schedules')).toBeOnTheScreen();
+  });
+
   test('is edited after one challenge', async () => {
     await pressButtons(/^Work/);
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Office');
+    await runAndWait(() => fireEvent.changeText(screen.getByLabelText('Name'), 'Office'));
 
     await pressButtons('Save schedule');
     await solveArithmetic();

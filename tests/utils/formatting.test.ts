@@ -48,7 +48,7 @@ test.each([
 });
 
 test.each([
-  [0, '0m', '0 minutes'],
+  [0, '0 min', '0 minutes'],
   [60, '1h', '1 hour'],
   [121, '2h 1m', '2 hours 1 minute'],
 ])('formats %i minutes as %s and %s', (durationMin, expectedShort, expectedLong) => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
@@ -20,13 +20,13 @@ interface SettingsPageProps {
 /** Simulates the app's page in the system Settings. */
 export function SettingsPage({ controller, state }: SettingsPageProps): ReactElement {
   const { screenTime, notifications } = controller.services;
+  const [isScreenTimeOn, setIsScreenTimeOn] = useState(state.authorizationStatus === 'approved');
 
+  // As on the iPhone, the status stays `denied` until the app requests authorization again.
   function setScreenTimeAccess(isAllowed: boolean): void {
-    if (isAllowed) {
-      screenTime.setState({ authorizationStatus: 'approved' });
-    } else {
-      screenTime.revokeAuthorization();
-    }
+    setIsScreenTimeOn(isAllowed);
+    if (isAllowed) screenTime.setAuthorizationError(null);
+    else screenTime.revokeAuthorization();
   }
 
   return (
@@ -40,7 +40,7 @@ export function SettingsPage({ controller, state }: SettingsPageProps): ReactEle
           label="Screen Time"
           glyph="clock"
           iconColor={systemColors.screenTime}
-          isOn={state.authorizationStatus === 'approved'}
+          isOn={isScreenTimeOn}
           onChange={setScreenTimeAccess}
         />
         <SettingsRow
