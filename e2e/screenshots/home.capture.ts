@@ -93,4 +93,30 @@ test('storage errors', async ({ app, page, preview, captureScreen }) => {
   });
   await app.pressButtons('Try again');
   await captureScreen('error-unreadable');
+  await page.evaluate(() => {
+    window.thricePreview.services.storage.values.set('thrice.settings', '{"version":2}');
+  });
+  await preview.pressControl('Relaunch');
+  await captureScreen('error-newer-version');
+});
+
+test('platform errors', async ({ app, page, preview, captureScreen }) => {
+  await app.loadSampleData();
+  await page.evaluate(() => {
+    const { screenTime, notifications } = window.thricePreview.services;
+    screenTime.failNextCall('applyLocks');
+    notifications.setPermission('denied');
+  });
+  await preview.pressControl('Relaunch');
+  await captureScreen('error-sync');
+  await app.openTab('Stats');
+  await app.pressButtons(/Check my locks/);
+  await captureScreen('error-sync-diagnostics');
+  await page.evaluate(() => {
+    window.thricePreview.services.device.getRegion = () => {
+      throw new Error('Injected failure in getRegion');
+    };
+  });
+  await preview.pressControl('Relaunch');
+  await captureScreen('error-crash');
 });
