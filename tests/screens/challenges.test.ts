@@ -21,7 +21,7 @@ async function startChallenge(challengeType, { hasScreenReader = false } = {}) {
 }
 
 describe('phrase', () => {
-  test('unlocks when typed with stray outer spaces', async () => {
+  test('unlocks when typed with leading and trailing spaces', async () => {
     const { screenTime } = await startChallenge('phrase');
 
     typeText(` ${getPhrase()}  `);
@@ -62,7 +62,17 @@ describe('hold', () => {
     expect(services.screenTime.isShielded(APP_A)).toBe(false);
   });
 
-  test('restarts when released', async () => {
+  test('stops counting when released', async () => {
+    const services = await startChallenge('hold');
+    await holdButton(services, 9);
+
+    fireEvent(getButton('Press and hold'), 'pressOut');
+    await advanceMinutes(services, 1);
+
+    expect(services.screenTime.isShielded(APP_A)).toBe(true);
+  });
+
+  test('restarts on the next press', async () => {
     const services = await startChallenge('hold');
     await holdButton(services, 9);
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { UNSELECTED_APP } from '../support/records';
 import {
@@ -14,6 +14,7 @@ import {
   openTab,
   pressButtons,
   pressControl,
+  typeName,
 } from '../support/userActions';
 
 async function openEditor(region = {}) {
@@ -23,10 +24,6 @@ async function openEditor(region = {}) {
   await openTab('Schedules');
   await pressButtons('Add schedule');
   return services;
-}
-
-function typeName(name: string) {
-  return runAndWait(() => fireEvent.changeText(screen.getByLabelText('Name'), name));
 }
 
 test.each([

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSchedule } from '../support/records';
 import { launchOnboardedApp, readStoredCollection } from '../support/renderApp';
@@ -11,6 +11,7 @@ import {
   pressControl,
   runAccessibilityAction,
   solveArithmetic,
+  typeName,
 } from '../support/userActions';
 
 async function openSchedules(schedules) {
@@ -87,7 +88,7 @@ describe('an active schedule', () => {
 
   test('is edited after one challenge', async () => {
     await pressButtons(/^Work/);
-    await runAndWait(() => fireEvent.changeText(screen.getByLabelText('Name'), 'Office'));
+    await typeName('Office');
 
     await pressButtons('Save schedule');
     await solveArithmetic();

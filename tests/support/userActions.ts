@@ -80,6 +80,10 @@ export function typeText(text: string) {
   }
 }
 
+export function typeName(name: string) {
+  return runAndWait(() => fireEvent.changeText(screen.getByLabelText('Name'), name));
+}
+
 export async function holdButton({ clock }: FakeServices, durationSec: number) {
   fireEvent(getButton('Press and hold'), 'pressIn');
   for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec += 1) {
