@@ -36,8 +36,15 @@ export function useSelectionEditor(onSaved?: () => void): SelectionEditor {
     setErrorMessage(getErrorMessage(error));
   }
 
-  function saveTokens(tokens: Token[]): Promise<void> {
-    return dispatch(saveSelection(tokens)).then(discardDraft).then(onSaved, showError);
+  function discardDraft(): void {
+    setDraftTokens(null);
+    setErrorMessage(null);
+  }
+
+  async function saveTokens(tokens: Token[]): Promise<void> {
+    await dispatch(saveSelection(tokens));
+    discardDraft();
+    onSaved?.();
   }
 
   async function pickApps(): Promise<void> {
@@ -58,15 +65,13 @@ export function useSelectionEditor(onSaved?: () => void): SelectionEditor {
         artwork={<AppIconStrip tokens={deferredTokens} />}
         title={`Remove ${formatTokenCounts(countTokens(deferredTokens))} tomorrow?`}
         message="What you remove stays locked until you open Thrice after midnight, outside any schedule or focus session."
-        confirmAction={{ label: 'Save changes', onPress: () => saveTokens(tokens) }}
+        confirmAction={{
+          label: 'Save changes',
+          onPress: () => saveTokens(tokens).catch(showError),
+        }}
         dismissLabel="Go back"
       />,
     );
-  }
-
-  function discardDraft(): void {
-    setDraftTokens(null);
-    setErrorMessage(null);
   }
 
   return {

@@ -38,6 +38,15 @@ test('marks the tile of a pending removal', async () => {
   expect(getButton(/Chirp/)).toHaveAccessibilityValue({ text: 'Locked, leaving your list' });
 });
 
+test('explains a failed write of a confirmed removal', async () => {
+  await pickApps(services, ['glimpse', 'loop']);
+  services.storage.failNextWrite();
+
+  await pressButtons('Save changes');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save/);
+});
+
 test('removes an app at once within 15 minutes of adding it', async () => {
   await pickApps(services, ['glimpse', 'loop', 'chirp', 'clips']);
   await advanceMinutes(services, 14);
