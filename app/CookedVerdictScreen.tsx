@@ -9,11 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { getSuggestedFocusMin, getVerdict } from '@/domain/cookedCheck';
 import { useRunAction } from '@/hooks/useRunAction';
 import { startFocusSession } from '@/store/actions/focusSession';
-import {
-  selectHasLockedApps,
-  selectIsAuthorized,
-  selectRunningFocusSession,
-} from '@/store/selectors';
+import { selectHasLockedApps, selectIsAuthorized, selectIsFocusRunning } from '@/store/selectors';
 
 import type { RootScreenProps } from './routes';
 
@@ -25,7 +21,7 @@ export function CookedVerdictScreen({
   const runAction = useRunAction();
   const isAuthorized = useSelector(selectIsAuthorized);
   const hasLockedApps = useSelector(selectHasLockedApps);
-  const isFocusRunning = useSelector(selectRunningFocusSession) !== null;
+  const isFocusRunning = useSelector(selectIsFocusRunning);
   const canStartFocus = isAuthorized && hasLockedApps && !isFocusRunning;
   const durationMin = getSuggestedFocusMin(score);
 

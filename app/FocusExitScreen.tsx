@@ -5,14 +5,14 @@ import { ChallengeFlow } from '@/components/challenge/ChallengeFlow';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useRunAction } from '@/hooks/useRunAction';
 import { cancelFocusSession } from '@/store/actions/focusSession';
-import { selectIsAuthorized, selectRunningFocusSession } from '@/store/selectors';
+import { selectIsAuthorized, selectIsFocusRunning } from '@/store/selectors';
 
 import type { RootScreenProps } from './routes';
 
 export function FocusExitScreen({ navigation, route }: RootScreenProps<'FocusExit'>): ReactElement {
   const runAction = useRunAction();
   const closeScreen = useCloseScreen();
-  const isRunning = useSelector(selectRunningFocusSession) !== null;
+  const isRunning = useSelector(selectIsFocusRunning);
   const isAuthorized = useSelector(selectIsAuthorized);
 
   // Covers a cancellation, a revocation and a timer that ends during the challenges.

@@ -16,9 +16,9 @@ import { colors } from '@/constants/colors';
 import { getTierName } from '@/domain/focusFire';
 import {
   selectFocusFire,
+  selectHasLives,
   selectHasLockedApps,
   selectIsAuthorized,
-  selectRemainingLives,
   selectRestriction,
 } from '@/store/selectors';
 
@@ -26,7 +26,7 @@ import type { TabScreenProps } from './routes';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { level, tierName } = useSelector(selectFocusFire);
-  const hasLives = useSelector(selectRemainingLives) > 0;
+  const hasLives = useSelector(selectHasLives);
   const hasLockedApps = useSelector(selectHasLockedApps);
   const isAuthorized = useSelector(selectIsAuthorized);
   const restriction = useSelector(selectRestriction);

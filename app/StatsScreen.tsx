@@ -15,7 +15,7 @@ import { colors } from '@/constants/colors';
 import { getTierColor } from '@/constants/tierArtwork';
 import { useServices } from '@/context/ServicesContext';
 import { getTierName } from '@/domain/focusFire';
-import { selectFocusFire, selectRemainingLives, selectSelection } from '@/store/selectors';
+import { selectFocusFire, selectHasLives, selectSelection } from '@/store/selectors';
 import { formatCount } from '@/utils/formatCount';
 
 import type { TabScreenProps } from './routes';
@@ -24,7 +24,7 @@ import { useOpenCookedHistory } from './useOpenCookedHistory';
 export function StatsScreen({ navigation }: TabScreenProps<'Stats'>): ReactElement {
   const { device } = useServices();
   const { level } = useSelector(selectFocusFire);
-  const hasLives = useSelector(selectRemainingLives) > 0;
+  const hasLives = useSelector(selectHasLives);
   const { appCount } = useSelector(selectSelection);
   const openCookedHistory = useOpenCookedHistory();
 

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { RandomSource } from '@/domain/random';
+
 import type { AppIconProps, AppNameProps } from './appLabel';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
@@ -16,8 +18,7 @@ export interface Services {
   storage: KeyValueStorage;
   clock: Clock;
   device: Device;
-  /** Returns a number in [0, 1). */
-  getRandomNumber: () => number;
+  getRandomNumber: RandomSource;
   AppIcon: ComponentType<AppIconProps>;
   AppName: ComponentType<AppNameProps>;
 }

@@ -32,7 +32,7 @@ export function selectData(state: RootState): ReconciledData {
 
 export const selectStatus: Selector<Status> = (state) => state.status;
 export const selectIsLoaded: Selector<boolean> = (state) => state.data !== null;
-export const selectNowMs: Selector<number> = (state) => selectData(state).nowMs;
+const selectNowMs: Selector<number> = (state) => selectData(state).nowMs;
 export const selectCollections: Selector<Records.Collections> = (state) =>
   selectData(state).collections;
 
@@ -64,11 +64,16 @@ export const selectHasLockedApps: Selector<boolean> = (state) =>
 export const selectRemainingLives: Selector<number> = (state) =>
   getRemainingLives(getDayRecord(selectDayRecords(state), selectCurrentDate(state)));
 
+export const selectHasLives: Selector<boolean> = (state) => selectRemainingLives(state) > 0;
+
 export const selectActiveUnlock: Selector<Records.Unlock | null> = (state) =>
   findActiveUnlock(selectCollections(state).unlocks);
 
 export const selectRunningFocusSession: Selector<Records.FocusSession | null> = (state) =>
   findRunningFocusSession(selectFocusSessions(state));
+
+export const selectIsFocusRunning: Selector<boolean> = (state) =>
+  selectRunningFocusSession(state) !== null;
 
 export const selectCanAddSchedule: Selector<boolean> = (state) =>
   canAddSchedule(selectCollections(state));
@@ -82,7 +87,7 @@ export function selectUnlockViolation(
   state: RootState,
   token: Records.Token,
 ): RuleViolation | null {
-  // The native snapshot may hold an active schedule, which would void a paid unlock.
+  // The native snapshot may hold an active schedule, so a life could be spent for no unlock.
   if (selectIsUnreadable(state, 'schedules')) return { code: 'schedulesUnreadable' };
   return findUnlockViolation(selectCollections(state), token, new Date(selectNowMs(state)));
 }

@@ -1,8 +1,12 @@
 import type { TokenCounts } from '@/domain/tokens';
 
+export function pluralizeNoun(count: number, singularNoun: string): string {
+  return count === 1 ? singularNoun : `${singularNoun}s`;
+}
+
 /** Returns `1 app` or `6 apps`. */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${count} ${pluralizeNoun(count, singularNoun)}`;
 }
 
 /** Returns `6 apps`, `1 website` or `6 apps and 1 website`. */

@@ -8,8 +8,8 @@ import type { Token } from '@/domain/records';
 import type { RootState } from '@/store/createAppStore';
 import {
   selectActiveUnlock,
+  selectHasLives,
   selectIsAuthorized,
-  selectRemainingLives,
   selectRestriction,
   selectSelection,
   selectUnlockViolation,
@@ -30,7 +30,7 @@ export function AppPyramid({ onUnlock }: AppPyramidProps): ReactElement {
   const unlock = useSelector(selectActiveUnlock);
   const isAuthorized = useSelector(selectIsAuthorized);
   const isRestricted = useSelector(selectRestriction) !== null;
-  const hasLives = useSelector(selectRemainingLives) > 0;
+  const hasLives = useSelector(selectHasLives);
   const store = useStore<RootState>();
   const { showSheet } = useOverlay();
 
@@ -53,7 +53,7 @@ export function AppPyramid({ onUnlock }: AppPyramidProps): ReactElement {
               unlock={isAuthorized && unlock?.appToken === entry.token ? unlock : null}
               columnCount={columnCount}
               isDimmed={isRestricted || !hasLives}
-              isDisabled={!isAuthorized}
+              isAuthorized={isAuthorized}
               onPress={handleTilePress}
             />
           ))}

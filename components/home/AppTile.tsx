@@ -23,7 +23,7 @@ interface AppTileProps {
   /** The length of the pyramid's widest row. */
   columnCount: number;
   isDimmed: boolean;
-  isDisabled: boolean;
+  isAuthorized: boolean;
   onPress: (token: Token) => void;
 }
 
@@ -38,22 +38,23 @@ export const AppTile = memo(function AppTile({
   unlock,
   columnCount,
   isDimmed,
-  isDisabled,
+  isAuthorized,
   onPress,
 }: AppTileProps): ReactElement {
   const { AppIcon, AppName } = useServices();
   const { token } = entry;
   const { iconSize, fontSize } = getTileSizes(columnCount);
   const nameId = useId();
-  const lockState = unlock || isDisabled ? 'Unlocked' : 'Locked';
+  const isLocked = isAuthorized && !unlock;
+  const lockLabel = isLocked ? 'Locked' : 'Unlocked';
 
   return (
     <View collapsable={false} style={[styles.tile, { width: `${100 / columnCount}%` }]}>
       <Touchable
         accessibilityLabel={isWebsiteToken(token) ? 'The website named next' : 'The app named next'}
         aria-labelledby={nameId}
-        aria-valuetext={isPendingRemoval(entry) ? `${lockState}, leaving your list` : lockState}
-        disabled={isDisabled}
+        aria-valuetext={isPendingRemoval(entry) ? `${lockLabel}, leaving your list` : lockLabel}
+        disabled={!isAuthorized}
         hitSlop={NAME_HIT_SLOP}
         onPress={() => onPress(token)}
         style={[styles.icon, { width: iconSize, height: iconSize }]}
@@ -62,7 +63,7 @@ export const AppTile = memo(function AppTile({
           <AppIcon token={token} size={unlock ? iconSize * 0.58 : iconSize} />
         </View>
         {unlock && <UnlockCountdown unlock={unlock} size={iconSize * 1.1} />}
-        {lockState === 'Locked' && (
+        {isLocked && (
           <View style={[styles.badge, { padding: iconSize * 0.07 }]}>
             <Icon name="lock" size={Math.round(iconSize * 0.19)} color={colors.label} />
           </View>

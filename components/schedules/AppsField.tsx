@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { colors } from '@/constants/colors';
 import { useServices } from '@/context/ServicesContext';
-import { getOwnTokens } from '@/domain/schedule';
+import { getOwnTokens, isOwnSelectionVoid } from '@/domain/schedule';
 import type { ScheduleValues } from '@/domain/scheduleSchema';
 import { countTokens, encodeTokens } from '@/domain/tokens';
 import { selectSelection } from '@/store/selectors';
@@ -15,6 +15,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
 import { LinkRow } from '../LinkRow';
+import { VOID_SELECTION_MESSAGE } from './voidSelectionMessage';
 
 interface AppsFieldProps {
   control: Control<ScheduleValues>;
@@ -30,11 +31,12 @@ export function AppsField({ control, prompt }: AppsFieldProps): ReactElement {
     field: { value: appSelectionToken, onChange },
   } = useController({ control, name: 'appSelectionToken' });
   const hasOwnSelection = appSelectionToken !== null;
+  const isSelectionVoid = isOwnSelectionVoid({ appSelectionToken });
   const ownTokens = getOwnTokens({ appSelectionToken });
 
   function getSummary(): string {
     if (!hasOwnSelection) return appCount === 1 ? 'Your locked app' : `All ${appCount} locked apps`;
-    if (ownTokens.length === 0) return 'Pick this schedule’s apps again';
+    if (isSelectionVoid) return VOID_SELECTION_MESSAGE;
     return `${formatTokenCounts(countTokens(ownTokens))}, plus your locked apps`;
   }
 
@@ -50,7 +52,7 @@ export function AppsField({ control, prompt }: AppsFieldProps): ReactElement {
         icon="grid"
         title={hasOwnSelection ? 'Apps' : (prompt ?? 'Apps')}
         subtitle={getSummary()}
-        isHighlighted={hasOwnSelection ? ownTokens.length === 0 : prompt !== undefined}
+        isHighlighted={hasOwnSelection ? isSelectionVoid : prompt !== undefined}
         onPress={() => pickApps().catch((error) => setErrorMessage(getErrorMessage(error)))}
       />
       <ErrorText message={errorMessage} />

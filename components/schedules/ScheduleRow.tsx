@@ -17,9 +17,9 @@ import { Toggle } from '../Toggle';
 import { Touchable } from '../Touchable';
 import { getScheduleIcon } from './scheduleIcon';
 import { SwipeToDelete } from './SwipeToDelete';
+import { VOID_SELECTION_MESSAGE } from './voidSelectionMessage';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
-const VOID_SELECTION_MESSAGE = 'Pick this schedule’s apps again';
 
 interface ScheduleRowProps {
   schedule: Schedule;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useOverlay } from '@/context/OverlayContext';
-import { selectRunningFocusSession } from '@/store/selectors';
+import { selectIsFocusRunning } from '@/store/selectors';
 
 import { LinkRow } from '../LinkRow';
 import { MessageSheet } from '../overlay/MessageSheet';
@@ -13,7 +13,7 @@ interface ResetRowProps {
 
 export function ResetRow({ onConfirm }: ResetRowProps): ReactElement {
   const { showSheet } = useOverlay();
-  const isFocusRunning = useSelector(selectRunningFocusSession) !== null;
+  const isFocusRunning = useSelector(selectIsFocusRunning);
 
   function confirmReset(): void {
     showSheet(

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { colors } from '@/constants/colors';
 import { selectWeekSummary } from '@/store/selectors';
+import { pluralizeNoun } from '@/utils/formatCount';
 import { formatDuration, formatShortDuration } from '@/utils/formatDuration';
 
 import { Card } from '../Card';
@@ -19,14 +20,14 @@ export function WeekStats(): ReactElement {
     <>
       <StatTiles
         stats={[
-          { label: `${unusedLivesCount === 1 ? 'heart' : 'hearts'} kept`, value: unusedLivesCount },
+          { label: `${pluralizeNoun(unusedLivesCount, 'heart')} kept`, value: unusedLivesCount },
           {
             label: 'in focus',
             value: formatShortDuration(focusedMin),
             accessibilityValue: formatDuration(focusedMin),
           },
           {
-            label: `${cancelledUnlockCount === 1 ? 'urge' : 'urges'} resisted`,
+            label: `${pluralizeNoun(cancelledUnlockCount, 'urge')} resisted`,
             value: cancelledUnlockCount,
           },
         ]}

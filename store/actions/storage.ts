@@ -5,7 +5,7 @@ import type { AppThunk } from '../createAppStore';
 import { clearData } from '../dataSlice';
 import { COLLECTION_NAMES } from '../persistence/format';
 import { StorageError } from '../persistence/storageError';
-import { selectCollections, selectIsLoaded, selectRunningFocusSession } from '../selectors';
+import { selectCollections, selectIsFocusRunning, selectIsLoaded } from '../selectors';
 import { updateStatus } from '../statusSlice';
 import { syncScreenTime } from '../syncScreenTime';
 import { propagateState, setReconciledData } from '../writePath';
@@ -24,9 +24,7 @@ export function resetAllData(): AppThunk {
     writeMutex.runExclusive(async () => {
       await dispatch(setReconciledData(selectCollections(getState())));
       await dispatch(propagateState());
-      if (selectRunningFocusSession(getState())) {
-        throw new RuleError({ code: 'focusSessionRunning' });
-      }
+      if (selectIsFocusRunning(getState())) throw new RuleError({ code: 'focusSessionRunning' });
       await repository.markResetPending();
       dispatch(clearData());
       await dispatch(openStorage());

@@ -6,7 +6,7 @@ import { RuleError } from '@/domain/ruleError';
 import { createUnlock, expireActiveUnlock, type UnlockRequest } from '@/domain/unlock';
 
 import type { AppThunk } from '../createAppStore';
-import { selectIsUnreadable } from '../selectors';
+import { selectUnlockViolation } from '../selectors';
 import { registerRelock } from '../syncScreenTime';
 import { updateCollection } from '../writePath';
 
@@ -15,10 +15,8 @@ export function startUnlock(request: UnlockRequest): AppThunk {
   return (dispatch, getState, { screenTime }) =>
     dispatch(
       updateCollection('unlocks', async (collections, now) => {
-        // The native snapshot may hold an active schedule, which would void a paid unlock.
-        if (selectIsUnreadable(getState(), 'schedules')) {
-          throw new RuleError({ code: 'schedulesUnreadable' });
-        }
+        const violation = selectUnlockViolation(getState(), request.appToken);
+        if (violation) throw new RuleError(violation);
         const unlock = createUnlock(collections, request, nanoid(), now);
         await registerRelock(unlock, screenTime);
         return [...expireActiveUnlock(collections.unlocks), unlock];

@@ -1,0 +1,1 @@
+export const VOID_SELECTION_MESSAGE = 'Pick this schedule’s apps again';
