@@ -54,7 +54,7 @@ export function RootNavigator(): ReactElement {
     cardStyle: styles.card,
     animation: isMotionReduced ? 'fade' : 'slide_from_right',
   };
-  // A modal screen closes only through its buttons, which count cancellations and protect drafts.
+  // A swipe would bypass a modal screen's buttons, which count cancellations and protect drafts.
   const modalOptions: StackNavigationOptions = {
     gestureEnabled: false,
     animation: isMotionReduced ? 'fade' : 'slide_from_bottom',

@@ -11,7 +11,7 @@ interface BannerProps {
   actions: ButtonAction[];
 }
 
-/** A red notice of a problem, with its remedies. */
+/** Reports an error, with the actions that resolve it. */
 export function Banner({ title, message, actions }: BannerProps): ReactElement {
   return (
     <Card isHighlighted accessibilityRole="alert">

@@ -7,6 +7,8 @@ export const TREND_CHECK_COUNT = 14;
 /** The smallest change of the mean score that counts as a trend. */
 const TREND_THRESHOLD = 0.5;
 
+const SUGGESTED_FOCUS_MIN: Record<Verdict, number> = { fine: 15, slipping: 30, cooked: 60 };
+
 export type Trend = 'improving' | 'steady' | 'worsening';
 
 export function getScore(answers: boolean[]): number {
@@ -20,7 +22,7 @@ export function getVerdict(score: number): Verdict {
 
 /** Returns the length of the focus session to suggest after a check. */
 export function getSuggestedFocusMin(score: number): number {
-  return { fine: 15, slipping: 30, cooked: 60 }[getVerdict(score)];
+  return SUGGESTED_FOCUS_MIN[getVerdict(score)];
 }
 
 export function createCookedCheck(answers: boolean[], id: string, now: Date): CookedCheck {

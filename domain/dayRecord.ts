@@ -25,9 +25,10 @@ function upsertDayRecord(dayRecords: DayRecord[], dayRecord: DayRecord): DayReco
 /** Closes every date before `currentDate`, and creates or reopens the record of `currentDate`. */
 export function openDay(dayRecords: DayRecord[], currentDate: DateKey): DayRecord[] {
   const records = upsertDayRecord(dayRecords, getDayRecord(dayRecords, currentDate));
-  const isStale = (record: DayRecord): boolean => record.closed !== record.date < currentDate;
+  const isPast = (record: DayRecord): boolean => record.date < currentDate;
+  const isStale = (record: DayRecord): boolean => record.closed !== isPast(record);
   return records.some(isStale)
-    ? records.map((record) => (isStale(record) ? { ...record, closed: !record.closed } : record))
+    ? records.map((record) => (isStale(record) ? { ...record, closed: isPast(record) } : record))
     : records;
 }
 

@@ -38,6 +38,7 @@ export function evaluateFocusFire(
     .filter((date) => startDate <= date && date < currentDate)
     .sort();
 
+  // The dates between two exhausted ones only raise the level, so each such run is one addition.
   let level = 0;
   let evaluatedDayCount = 0;
   for (const exhaustedDate of new Set(exhaustedDates)) {

@@ -5,7 +5,7 @@ import { findFirstTimeOutside } from './weekRanges';
 
 export type RestrictionSources = Pick<Collections, 'focusSessions' | 'schedules'>;
 
-/** A running focus session or an active schedule. Nothing can be unlocked during one. */
+/** The focus session or schedule that currently forbids every unlock. */
 export interface Restriction {
   type: 'focusSession' | 'schedule';
   name: string;

@@ -5,7 +5,7 @@ import { RuleError } from './ruleError';
 import { isScheduleActive } from './schedule';
 import { scheduleSchema, type ScheduleValues } from './scheduleSchema';
 
-export const FREE_SCHEDULE_LIMIT = 2;
+const FREE_SCHEDULE_LIMIT = 2;
 
 export type ScheduleChange =
   | { type: 'save'; id: string; values: ScheduleValues }

@@ -34,11 +34,7 @@ export function createSelection(entries: LockedEntry[], now: Date): LockedSelect
  * Returns the entries after the user picks `tokens`. A deselected entry stays locked as a pending
  * removal, or editing would be a free unlock.
  */
-export function getEntriesAfterPick(
-  collections: Collections,
-  tokens: Token[],
-  now: Date,
-): LockedEntry[] {
+function getEntriesAfterPick(collections: Collections, tokens: Token[], now: Date): LockedEntry[] {
   const retainedEntries = collections.selection.entries
     .filter((entry) => tokens.includes(entry.token) || !canUndoAddition(collections, entry, now))
     .map((entry) => ({

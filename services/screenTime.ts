@@ -46,10 +46,10 @@ export interface PublishedSchedule {
 }
 
 /**
- * The Screen Time bridge. Each method that changes locks replaces its own field of the native
- * snapshot, then recomputes the shields and monitored activities, and is idempotent. Methods reject
- * with `ScreenTimeError`; without authorization, `presentPicker`, `applyLocks`, `scheduleRelock` and
- * `lift` reject with `unauthorized`.
+ * The Screen Time bridge. A method that changes locks is idempotent: it sets one snapshot property,
+ * then recomputes the shields and monitored activities. Methods reject with `ScreenTimeError`;
+ * without authorization, `presentPicker`, `applyLocks`, `scheduleRelock` and `lift` reject with
+ * `unauthorized`.
  */
 export interface ScreenTime {
   /** Returns `denied` from a revocation until the next successful `requestAuthorization`. */

@@ -18,7 +18,7 @@ export interface RootState {
   status: Status;
 }
 
-export interface ThunkDependencies extends Services {
+interface ThunkDependencies extends Services {
   repository: Repository;
   /** Runs the thunks that change state one at a time. */
   writeMutex: Mutex;

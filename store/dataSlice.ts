@@ -4,7 +4,7 @@ import type { Collections } from '@/domain/records';
 
 export interface ReconciledData {
   collections: Collections;
-  /** The time for which `collections` were reconciled. No lock changes before the next one. */
+  /** The time of the last reconcile. Selectors can use it, because every lock change triggers one. */
   nowMs: number;
 }
 

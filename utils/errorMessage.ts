@@ -3,7 +3,7 @@ import { RuleError, type RuleViolation } from '@/domain/ruleError';
 import { MAX_TOKENS_PER_KIND } from '@/domain/tokens';
 import { BillingError, type BillingErrorCode } from '@/services/billing';
 import { ScreenTimeError, type ScreenTimeErrorCode } from '@/services/screenTime';
-import { BillingTimeoutError } from '@/store/actions/premium';
+import { BillingTimeoutError } from '@/store/billingTimeout';
 import { StorageError } from '@/store/persistence/storageError';
 
 import { formatTokenCounts } from './formatCount';

@@ -3,6 +3,7 @@ import type { DateKey } from '@/domain/records';
 import { ALL_DAYS, WORKDAYS } from '@/domain/schedule';
 import type { Region } from '@/services/device';
 
+const WEEKEND_DAYS = [0, 6];
 const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',
@@ -32,7 +33,7 @@ export function formatWeekdays(days: number[], region: Region): string {
   const sortedDays = [...days].sort().join();
   if (sortedDays === ALL_DAYS.join()) return 'Every day';
   if (sortedDays === WORKDAYS.join()) return 'Weekdays';
-  if (sortedDays === '0,6') return 'Weekends';
+  if (sortedDays === WEEKEND_DAYS.join()) return 'Weekends';
   const orderedDays = getOrderedWeekdays(region).filter((day) => days.includes(day));
   return orderedDays.map(getShortWeekdayName).join(', ');
 }

@@ -1,6 +1,6 @@
 const MAX_ROW_LENGTH = 6;
 
-/** Splits `items` into rows of 1, 2, 3 and so on, up to 6 a row. */
+/** Each row holds one item more than the previous row, up to `MAX_ROW_LENGTH`. */
 export function getPyramidRows<Item>(items: Item[]): Item[][] {
   const rows: Item[][] = [];
   let startIndex = 0;

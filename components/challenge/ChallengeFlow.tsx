@@ -17,6 +17,8 @@ import { ArithmeticChallenge } from './ArithmeticChallenge';
 import { HoldChallenge } from './HoldChallenge';
 import { PhraseChallenge } from './PhraseChallenge';
 
+const HARD_CHALLENGE_COUNT = 3;
+
 interface ChallengeFlowProps {
   title: string;
   submitLabel: string;
@@ -43,7 +45,7 @@ export function ChallengeFlow({
   const dispatch = useAppDispatch();
   const storedType = useSelector(selectSettings).challengeType;
   const [types] = useState(
-    getChallengeSequence(fixedPhrase ? 'phrase' : storedType, isHard ? 3 : 1),
+    getChallengeSequence(fixedPhrase ? 'phrase' : storedType, isHard ? HARD_CHALLENGE_COUNT : 1),
   );
   const [stepIndex, setStepIndex] = useState(0);
   const [hasScreenReader, setHasScreenReader] = useState(false);

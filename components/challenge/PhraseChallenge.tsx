@@ -45,7 +45,7 @@ export function PhraseChallenge({
   const { matchedLength, mismatch } = comparePhrase(phrase, typedText);
   const isMatch = isPhraseMatch(phrase, typedText);
 
-  function getErrorMessage(): string | null {
+  function getValidationMessage(): string | null {
     if (isPasteRejected) return 'Pasting doesn’t count. Type it out.';
     if (mismatch) return MISMATCH_MESSAGES[mismatch];
     return matchedLength === phrase.length - 1 ? 'Finish with the last punctuation mark.' : null;
@@ -87,7 +87,7 @@ export function PhraseChallenge({
             style={[cardStyles.card, styles.input, isMatch && styles.matchedInput]}
           />
         </Animated.View>
-        <ErrorText message={getErrorMessage()} />
+        <ErrorText message={getValidationMessage()} />
       </View>
       <Button label={submitLabel} isDisabled={!isMatch} onPress={onPass} />
     </>

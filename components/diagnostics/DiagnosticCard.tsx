@@ -7,21 +7,17 @@ import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
 import { Row } from '../Row';
 
-export interface Diagnosis {
+export interface DiagnosticResult {
   isHealthy: boolean;
   title: string;
   subtitle: string;
 }
 
-interface DiagnosticCardProps extends Diagnosis {
-  remedies?: ButtonAction[];
+interface DiagnosticCardProps extends DiagnosticResult {
+  actions?: ButtonAction[];
 }
 
-export function DiagnosticCard({
-  isHealthy,
-  remedies,
-  ...text
-}: DiagnosticCardProps): ReactElement {
+export function DiagnosticCard({ isHealthy, actions, ...text }: DiagnosticCardProps): ReactElement {
   return (
     <Card>
       <Row
@@ -29,7 +25,7 @@ export function DiagnosticCard({
         iconColor={isHealthy ? colors.success : colors.warning}
         {...text}
       />
-      {remedies && <ButtonRow actions={remedies} />}
+      {actions && <ButtonRow actions={actions} />}
     </Card>
   );
 }

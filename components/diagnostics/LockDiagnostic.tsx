@@ -4,12 +4,16 @@ import { useSelector } from 'react-redux';
 import { useOverlay } from '@/context/OverlayContext';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { inspectLocks, type LockReport } from '@/store/actions/diagnostics';
-import { selectData } from '@/store/selectors';
+import { selectData, selectHasLockedApps } from '@/store/selectors';
 import { reconcileState } from '@/store/writePath';
 
-import { DiagnosticCard, type Diagnosis } from './DiagnosticCard';
+import { DiagnosticCard, type DiagnosticResult } from './DiagnosticCard';
 
-function getDiagnosis({ shieldedCount, minExpectedCount, hasSyncFailed }: LockReport): Diagnosis {
+function getDiagnosticResult({
+  shieldedCount,
+  minExpectedCount,
+  hasSyncFailed,
+}: LockReport): DiagnosticResult {
   if (shieldedCount === null || hasSyncFailed) {
     const subtitle = 'Screen Time didn’t respond to the last update.';
     return { isHealthy: false, title: 'Your locks may be out of date', subtitle };
@@ -33,34 +37,36 @@ export function LockDiagnostic({ onChooseApps }: LockDiagnosticProps): ReactElem
   const { showToast } = useOverlay();
   const dispatch = useAppDispatch();
   const data = useSelector(selectData);
+  const hasLockedApps = useSelector(selectHasLockedApps);
   const [report, setReport] = useState<LockReport | null>(null);
 
+  // Every reconcile replaces `data`, and can change the locks.
   useEffect(() => {
     void dispatch(inspectLocks()).then(setReport);
   }, [dispatch, data]);
 
   async function reapplyLocks(): Promise<void> {
     await dispatch(reconcileState());
-    const { isHealthy, title } = getDiagnosis(await dispatch(inspectLocks()));
+    const { isHealthy, title } = getDiagnosticResult(await dispatch(inspectLocks()));
     if (isHealthy) showToast('Locks reapplied', 'success');
     else showToast(title, 'error');
   }
 
   if (!report) return null;
-  if (data.collections.selection.entries.length === 0) {
+  if (!hasLockedApps) {
     return (
       <DiagnosticCard
         isHealthy={false}
         title="No apps on your list"
         subtitle="Pick the apps you want locked."
-        remedies={[{ label: 'Choose apps', onPress: onChooseApps }]}
+        actions={[{ label: 'Choose apps', onPress: onChooseApps }]}
       />
     );
   }
   return (
     <DiagnosticCard
-      {...getDiagnosis(report)}
-      remedies={[
+      {...getDiagnosticResult(report)}
+      actions={[
         { label: 'Reapply locks', onPress: reapplyLocks },
         { label: 'Pick apps again', onPress: onChooseApps },
       ]}

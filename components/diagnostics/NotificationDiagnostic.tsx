@@ -20,7 +20,7 @@ export function NotificationDiagnostic(): ReactElement {
         isHealthy={false}
         title="Reminders couldn’t be set"
         subtitle="Your locks don’t depend on them."
-        remedies={[{ label: 'Try again', onPress: () => runAction(reconcileState()) }]}
+        actions={[{ label: 'Try again', onPress: () => runAction(reconcileState()) }]}
       />
     );
   }
@@ -34,7 +34,7 @@ export function NotificationDiagnostic(): ReactElement {
     );
   }
   // iOS shows its prompt once; after a refusal only Settings can change the permission.
-  const remedy =
+  const action =
     notificationPermission === 'denied'
       ? { label: 'Turn on in Settings', onPress: () => device.openSettings() }
       : { label: 'Allow notifications', onPress: () => runAction(requestNotificationPermission()) };
@@ -43,7 +43,7 @@ export function NotificationDiagnostic(): ReactElement {
       isHealthy={false}
       title="Notifications are off"
       subtitle="You get no warning before a relock, and the lock screen’s button may not reach Thrice."
-      remedies={[remedy]}
+      actions={[action]}
     />
   );
 }

@@ -38,8 +38,9 @@ export function LivesBanner(): ReactElement {
     (restriction.unlocksResumeAt === null || restriction.unlocksResumeAt > midnight);
 
   function getHint(): string | ReactElement {
-    if (remainingLives === 0 && !isRestrictedAtMidnight)
+    if (remainingLives === 0 && !isRestrictedAtMidnight) {
       return <RefillCountdown endsAt={midnight} />;
+    }
     if (resumeMessage) return resumeMessage;
     const goal = level === MAX_LEVEL ? `stay ${tierName}` : `reach ${getTierName(level + 1)}`;
     return `Keep one until midnight to ${goal}`;

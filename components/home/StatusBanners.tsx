@@ -11,7 +11,7 @@ import { reconcileState } from '@/store/writePath';
 
 import { Banner } from '../Banner';
 
-/** The selection and the schedules are absent because each has its own remedy. */
+/** The selection and the schedules are absent because each has its own recovery flow. */
 const COLLECTION_LABELS: Partial<Record<CollectionName, string>> = {
   unlocks: 'unlock history',
   focusSessions: 'focus history',

@@ -3,7 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { BillingTimeoutError, type BillingStatus } from '@/store/actions/premium';
+import type { BillingStatus } from '@/store/actions/premium';
+import { BillingTimeoutError } from '@/store/billingTimeout';
 import type { AppThunk } from '@/store/createAppStore';
 import { getErrorMessage } from '@/utils/errorMessage';
 

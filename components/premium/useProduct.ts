@@ -24,8 +24,9 @@ export function useProduct(): ProductQuery {
     if (!isLoading) return;
     dispatch(loadProducts())
       .then(([product]) => {
-        if (!product)
+        if (!product) {
           throw new BillingError('productUnavailable', 'getProducts returned no product');
+        }
         setProductState({ status: 'loaded', product });
       })
       .catch((error) => setProductState({ status: 'failed', message: getErrorMessage(error) }));

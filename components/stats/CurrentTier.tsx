@@ -14,9 +14,10 @@ interface CurrentTierProps {
   hasLives: boolean;
 }
 
-function getOutlook(level: number, hasLives: boolean): string {
-  if (hasLives)
+function describeNextTier(level: number, hasLives: boolean): string {
+  if (hasLives) {
     return level === MAX_LEVEL ? 'the highest tier' : `next up, ${getTierName(level + 1)}`;
+  }
   return level === 0 ? 'a fresh start tomorrow' : `drops to ${getTierName(level - 1)} tonight`;
 }
 
@@ -28,7 +29,7 @@ export function CurrentTier({ level, hasLives }: CurrentTierProps): ReactElement
         {getTierName(level)}
       </DisplayText>
       <AppText variant="caption" color={colors.labelOverGlow} align="center">
-        {`Focus Fire level ${level} · ${getOutlook(level, hasLives)}`}
+        {`Focus Fire level ${level} · ${describeNextTier(level, hasLives)}`}
       </AppText>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 /** A Wednesday at 10:00 in the time zone of playwright.config.ts. */
-export const START_TIME = new Date('2026-03-11T10:00:00-04:00');
+const START_TIME = new Date('2026-03-11T10:00:00-04:00');
 
 /** The simulated iPhone around the app. Every method works at phone and at desktop width. */
 export class PreviewPage {
@@ -54,8 +54,9 @@ export class PreviewPage {
   async openSampleApp(appName: string) {
     await this.openControls();
     const appButton = this.controls.getByRole('button', { name: `Open ${appName}`, exact: true });
-    if (await appButton.isHidden())
+    if (await appButton.isHidden()) {
       await this.controls.getByRole('button', { name: 'All apps' }).click();
+    }
     await appButton.click();
   }
 

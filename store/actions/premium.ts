@@ -1,18 +1,12 @@
 import type { Entitlement } from '@/domain/records';
 import type { Product, PurchaseResult, RestoreResult } from '@/services/billing';
-import type { Clock } from '@/services/clock';
 
+import { applyTimeout } from '../billingTimeout';
 import type { AppThunk } from '../createAppStore';
 import { updateCollection } from '../writePath';
 
-const BILLING_TIMEOUT_MS = 30_000;
-
 type BillingResult = PurchaseResult | RestoreResult;
 export type BillingStatus = BillingResult['status'];
-
-export class BillingTimeoutError extends Error {
-  override readonly name = 'BillingTimeoutError';
-}
 
 export function loadProducts(): AppThunk<Product[]> {
   return (_dispatch, _getState, { billing, clock }) => applyTimeout(billing.getProducts(), clock);
@@ -28,7 +22,7 @@ export function restorePremium(): AppThunk<BillingStatus> {
     applyTimeout(dispatch(saveVerifiedResult(billing.restore())), clock);
 }
 
-/** Adopts the store's verified entitlement. An error or an empty answer keeps the cached one. */
+/** Saves the App Store's verified entitlement. An error or an empty answer keeps the cached one. */
 export function refreshEntitlement(): AppThunk {
   return async (dispatch, getState, { billing }) => {
     const entitlement = await billing.getEntitlement().catch(() => null);
@@ -53,15 +47,4 @@ function saveVerifiedResult(request: Promise<BillingResult>): AppThunk<BillingSt
     }
     return result.status;
   };
-}
-
-/** The timeout ends only the wait: a purchase that is verified later is still saved. */
-function applyTimeout<Result>(request: Promise<Result>, clock: Clock): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const deadline = new Date(clock.getNow().getTime() + BILLING_TIMEOUT_MS);
-    const cancelTimer = clock.setTimer(deadline, () =>
-      reject(new BillingTimeoutError(`Billing request exceeded ${BILLING_TIMEOUT_MS} ms`)),
-    );
-    request.then(resolve, reject).finally(cancelTimer);
-  });
 }

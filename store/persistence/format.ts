@@ -7,6 +7,7 @@ import { isObject, parseJson } from './validators';
 
 const STORAGE_VERSION = 1;
 const ENVELOPE_START = `{"version":${STORAGE_VERSION},"data":`;
+const ENVELOPE_END = '}';
 
 export const KEY_PREFIX = 'thrice.';
 export const COLLECTION_NAMES = Object.keys(COLLECTION_VALIDATORS) as CollectionName[];
@@ -22,22 +23,31 @@ export function getStorageKey(name: CollectionName): string {
   return KEY_PREFIX + name;
 }
 
-/**
- * History changes only at its end, and serializing years of it would dominate an action. The text
- * of the leading records that `data` shares with `previous` is therefore reused.
- */
 export function serializeCollection(data: CollectionData, previous?: StoredValue): string {
-  if (previous && Array.isArray(previous.data) && Array.isArray(data)) {
-    const lastSharedIndex = getCommonPrefixLength(previous.data, data) - 1;
-    const serializeTail = (records: unknown[]): string =>
-      `${JSON.stringify(records.slice(lastSharedIndex)).slice('['.length)}}`;
-    const previousTail = serializeTail(previous.data);
-    const { text } = previous;
-    if (lastSharedIndex >= 0 && text.startsWith(ENVELOPE_START) && text.endsWith(previousTail)) {
-      return text.slice(0, -previousTail.length) + serializeTail(data);
-    }
-  }
-  return `${ENVELOPE_START}${JSON.stringify(data)}}`;
+  const patchedText = previous && patchStoredText(previous, data);
+  return patchedText ?? ENVELOPE_START + JSON.stringify(data) + ENVELOPE_END;
+}
+
+/**
+ * History changes at its end, and serializing years of it would dominate an action, so this keeps
+ * the text of the leading records that `data` shares with `previous`. Returns null when there are
+ * none, or when the stored text is not in the form that `serializeCollection` writes.
+ */
+function patchStoredText(previous: StoredValue, data: CollectionData): string | null {
+  if (!Array.isArray(previous.data) || !Array.isArray(data)) return null;
+  const sharedCount = getCommonPrefixLength(previous.data, data);
+  if (sharedCount === 0) return null;
+
+  // Both suffixes start with the last shared record, so the prefix needs no comma added or removed.
+  const previousSuffix = serializeSuffix(previous.data, sharedCount - 1);
+  const { text } = previous;
+  if (!text.startsWith(ENVELOPE_START) || !text.endsWith(previousSuffix)) return null;
+  return text.slice(0, -previousSuffix.length) + serializeSuffix(data, sharedCount - 1);
+}
+
+/** Returns the stored text from the record at `startIndex` through the end of the envelope. */
+function serializeSuffix(records: unknown[], startIndex: number): string {
+  return JSON.stringify(records.slice(startIndex)).slice('['.length) + ENVELOPE_END;
 }
 
 /** Returns null when `text` is malformed. Throws when a newer version of the app wrote it. */
