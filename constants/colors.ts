@@ -10,10 +10,8 @@ export const colors = {
   pillBackground: 'rgba(10, 10, 10, 0.5)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   accent: '#E03131',
-  accentPressed: '#C92A2A',
   accentText: '#FF6B6B',
-  accentTint: 'rgba(224, 49, 49, 0.12)',
-  /** `accentTint` over `background`, for rows that slide over other content. */
+  /** 12% of `accent` over `background`. Opaque, because a row can slide over other content. */
   accentSurface: '#240F0F',
   label: '#FFFFFF',
   labelOverGlow: '#C9C9C9',

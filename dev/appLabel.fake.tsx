@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { fonts } from '@/constants/typography';
 import {
   APP_NAME_LINE_HEIGHT_RATIO,
   type AppIconProps,
@@ -47,5 +48,5 @@ export function AppName({ token, fontSize, color, align }: AppNameProps): ReactE
 
 const styles = StyleSheet.create({
   icon: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  name: { alignSelf: 'stretch', fontFamily: 'Inter-Medium' },
+  name: { alignSelf: 'stretch', fontFamily: fonts.medium },
 });

@@ -31,7 +31,6 @@ export interface BillingState {
 
 export const SAMPLE_PRODUCT: Product = {
   id: 'thrice.premium',
-  displayName: 'Thrice Premium',
   displayPrice: '$9.99',
 };
 

@@ -55,6 +55,7 @@ export class FakeClock implements Clock {
 
   /** Changes the device's time, as the user can in Settings. Due timers fire after the change. */
   setTime(time: Date): void {
+    // A difference, because a subclass can add an offset in `getNow`.
     this.timeMs += time.getTime() - this.getNow().getTime();
     this.runTimers(0);
     this.jumps.emit();

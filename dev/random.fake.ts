@@ -12,9 +12,9 @@ export class FakeRandom {
     return this.fixedValue ?? this.seed / MODULUS;
   }
 
-  /** Fixes every later number at `value`; null resumes the sequence. */
-  setValue(value: number | null): void {
-    if (value !== null && !(value >= 0 && value < 1)) {
+  /** Fixes every later number at `value`. */
+  setValue(value: number): void {
+    if (value < 0 || value >= 1) {
       throw new RangeError(`value must be in [0, 1); received ${value}`);
     }
     this.fixedValue = value;

@@ -151,8 +151,7 @@ export const SAMPLE_CATEGORIES: SampleCategory[] = [
 ];
 
 export const SAMPLE_APPS_AND_WEBSITES = SAMPLE_CATEGORIES.flatMap((category) => category.apps);
-export const SAMPLE_APPS = SAMPLE_APPS_AND_WEBSITES.filter((app) => !app.isWebsite);
-export const SAMPLE_WEBSITES = SAMPLE_APPS_AND_WEBSITES.filter((app) => app.isWebsite);
+const SAMPLE_APPS = SAMPLE_APPS_AND_WEBSITES.filter((app) => !app.isWebsite);
 
 export function getSampleApp(sampleAppId: string): SampleApp {
   const app = SAMPLE_APPS_AND_WEBSITES.find(({ id }) => id === sampleAppId);

@@ -51,7 +51,7 @@ export class FakeScreenTime implements ScreenTime {
 
   private state = INITIAL_STATE;
   private pickerHandler: PickerHandler = async () => null;
-  private failingMethodName: keyof ScreenTime | 'any' | null = null;
+  private failingMethodName: keyof ScreenTime | null = null;
   private shouldReportNotDetermined = false;
   private readonly dayEnds: Emitter;
   private readonly changes = new Emitter();
@@ -209,9 +209,9 @@ export class FakeScreenTime implements ScreenTime {
     this.changes.emit();
   }
 
-  /** Rejects the next call of `methodName`, or of any method when omitted, with `unknown`. */
-  failNextCall(methodName?: keyof ScreenTime): void {
-    this.failingMethodName = methodName ?? 'any';
+  /** Rejects the next call of `methodName` with `unknown`. */
+  failNextCall(methodName: keyof ScreenTime): void {
+    this.failingMethodName = methodName;
   }
 
   clearFaults(): void {
@@ -253,7 +253,7 @@ export class FakeScreenTime implements ScreenTime {
   }
 
   private throwInjectedFailure(methodName: keyof ScreenTime): void {
-    if (this.failingMethodName !== methodName && this.failingMethodName !== 'any') return;
+    if (this.failingMethodName !== methodName) return;
     this.failingMethodName = null;
     throw new ScreenTimeError('unknown', `Injected failure in ${methodName}`);
   }

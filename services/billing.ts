@@ -25,7 +25,6 @@ export class BillingError extends Error {
 
 export interface Product {
   id: string;
-  displayName: string;
   /** Formatted by the store in the user's currency. */
   displayPrice: string;
 }

@@ -11,7 +11,7 @@ const CALLBACK_TOLERANCE_MS = 2000;
 /** iOS allows 20 activities; midnight and the relock reserve the others. */
 const MAX_SCHEDULE_ACTIVITIES = 16;
 
-export interface SnapshotUnlock {
+interface SnapshotUnlock {
   token: Token;
   startedAt: number;
   endsAt: number;

@@ -17,9 +17,7 @@ jest.mock('expo-haptics', () => ({
 
 jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: jest.fn(async () => true),
-  setOptions: jest.fn(),
   hide: jest.fn(),
-  hideAsync: jest.fn(async () => {}),
 }));
 
 // An icon renders on the first pass only when its font is already loaded.

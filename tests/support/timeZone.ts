@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 1440 * MINUTE_MS;
+const MINUTE_MS = 60_000;
+const DAY_MS = 1440 * MINUTE_MS;
 
 const YEAR_START_MS = Date.UTC(2026, 0, 1);
 const YEAR_END_MS = Date.UTC(2027, 0, 1);

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { radius } from '@/constants/spacing';
 import { fonts } from '@/constants/typography';
-
-import { Touchable } from '../Touchable';
 
 interface ChipProps {
   label: string;
@@ -44,7 +43,7 @@ const styles = StyleSheet.create({
   chip: { height: 30, justifyContent: 'center', paddingHorizontal: 10 },
   button: { borderRadius: 8, backgroundColor: colors.fill },
   option: { borderRadius: radius.full, borderWidth: 1, borderColor: colors.fillStrong },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   label: { fontFamily: fonts.medium, fontSize: 12, color: colors.label },
   checkedLabel: { color: colors.accentText },
 });

@@ -2,10 +2,9 @@ import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { typography } from '@/constants/typography';
-
-import { Touchable } from '../Touchable';
 
 interface ControlsButtonProps {
   isOpen: boolean;

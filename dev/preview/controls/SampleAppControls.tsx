@@ -2,13 +2,13 @@ import Feather from '@expo/vector-icons/Feather';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 
 import { getSampleApp, SAMPLE_APPS_AND_WEBSITES } from '../../sampleApps';
 import { SampleAppIcon } from '../SampleAppIcon';
-import { Touchable } from '../Touchable';
 import { ControlGroup } from './ControlGroup';
 import type { ControlsProps } from './controlsProps';
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
+import { formatCount } from '@/utils/formatCount';
 
 import { PickerCategory } from './PickerCategory';
 import { systemColors } from './systemColors';
@@ -72,8 +73,8 @@ export function ActivityPicker({ initialIds, onClose }: ActivityPickerProps): Re
 function formatSelectionCount(selectedIds: string[]): string {
   const websiteCount = selectedIds.filter((id) => getSampleApp(id).isWebsite).length;
   const appCount = selectedIds.length - websiteCount;
-  const appsText = appCount === 1 ? '1 app' : `${appCount} apps`;
-  const websitesText = websiteCount === 1 ? '1 website' : `${websiteCount} websites`;
+  const appsText = formatCount(appCount, 'app');
+  const websitesText = formatCount(websiteCount, 'website');
   return websiteCount === 0 ? appsText : `${appsText}, ${websitesText}`;
 }
 

@@ -2,12 +2,12 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 import type { ScheduledNotification } from '@/services/notifications';
 
-import { Touchable } from '../Touchable';
 import { systemColors } from './systemColors';
 import { ThriceIcon } from './ThriceIcon';
 

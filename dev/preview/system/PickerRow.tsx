@@ -2,10 +2,10 @@ import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 
-import { Touchable } from '../Touchable';
 import { systemColors } from './systemColors';
 
 interface PickerRowProps {

@@ -2,13 +2,13 @@ import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 
-import type { Glyph } from '../../sampleApps';
-import { Touchable } from '../Touchable';
 import { systemColors } from './systemColors';
+import type { Glyph } from '../../sampleApps';
 
 interface SettingsRowProps {
   label: string;

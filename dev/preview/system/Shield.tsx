@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
+import { formatCount } from '@/utils/formatCount';
 
-import type { ShieldContent } from '../../screenTime/lockSnapshot';
-import { Touchable } from '../Touchable';
 import { ThriceIcon } from './ThriceIcon';
+import type { ShieldContent } from '../../screenTime/lockSnapshot';
 
 interface ShieldProps {
   content: ShieldContent;
@@ -57,8 +58,7 @@ export function Shield({ content, canNotify, onOpenThrice, onClose }: ShieldProp
 function getSubtitle(content: ShieldContent): string {
   if (content.kind === 'restriction') return 'It can’t be unlocked right now.';
   if (content.kind === 'noLives') return 'No unlocks left. Back tomorrow';
-  const { remainingLives } = content;
-  return remainingLives === 1 ? '1 unlock left today' : `${remainingLives} unlocks left today`;
+  return `${formatCount(content.remainingLives, 'unlock')} left today`;
 }
 
 const styles = StyleSheet.create({

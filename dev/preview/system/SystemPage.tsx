@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 
-import { Touchable } from '../Touchable';
 import { systemColors } from './systemColors';
 
 interface SystemPageProps {

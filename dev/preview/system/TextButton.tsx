@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { fonts, typography } from '@/constants/typography';
-
-import { Touchable } from '../Touchable';
 
 interface TextButtonProps {
   label: string;
