@@ -1,23 +1,17 @@
-const CREATED_AT = '2026-03-01T12:00:00.000Z';
+import { buildSchedule, PREMIUM as PREMIUM_ENTITLEMENT } from '@/tests/support/records';
 
-export const PREMIUM = {
-  entitlement: { premium: true, productId: 'thrice.premium', verifiedAt: CREATED_AT },
-};
-
-export function createSchedule(name, days, startHour, endHour) {
-  return {
-    id: name,
-    name,
-    days,
-    startMin: startHour * 60,
-    endMin: endHour * 60,
-    appSelectionToken: null,
-    enabled: true,
-    createdAt: CREATED_AT,
-    updatedAt: CREATED_AT,
-  };
-}
+export const PREMIUM = { entitlement: PREMIUM_ENTITLEMENT };
 
 /** Active at `START_TIME`. */
-export const WORK_MODE = createSchedule('Work Mode', [1, 2, 3, 4, 5], 9, 17);
-export const MORNING_FOCUS = createSchedule('Morning Focus', [0, 1, 2, 3, 4, 5, 6], 6, 9);
+export const WORK_MODE = buildSchedule('09:00', '17:00', {
+  name: 'Work Mode',
+  days: [1, 2, 3, 4, 5],
+});
+export const MORNING_FOCUS = buildSchedule('06:00', '09:00', {
+  id: 'morning',
+  name: 'Morning Focus',
+});
+
+export function createSchedule(name, days, startHour, endHour) {
+  return { ...WORK_MODE, id: name, name, days, startMin: startHour * 60, endMin: endHour * 60 };
+}

@@ -6,6 +6,7 @@ import {
 } from '@/domain/focusSession';
 import type { Collections, Difficulty } from '@/domain/records';
 
+import { matchViolation } from '../support/matchViolation';
 import {
   buildCollections,
   buildFocusSession,
@@ -13,7 +14,6 @@ import {
   buildSettings,
   getIsoToday,
   getTimeToday,
-  matchViolation,
   NOW,
   PREMIUM,
 } from '../support/records';

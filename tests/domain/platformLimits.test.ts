@@ -2,13 +2,13 @@ import { assertPlatformLimits } from '@/domain/platformLimits';
 import type { Schedule } from '@/domain/records';
 import { applyPick } from '@/domain/selection';
 
+import { matchViolation } from '../support/matchViolation';
 import {
   APP_A,
   buildCollections,
   buildSchedule,
   buildSelection,
   buildTokens,
-  matchViolation,
   NOW,
 } from '../support/records';
 

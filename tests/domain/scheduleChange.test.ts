@@ -1,14 +1,8 @@
 import type { Collections } from '@/domain/records';
 import { applyScheduleChange, type ScheduleChange } from '@/domain/scheduleChange';
 
-import {
-  buildCollections,
-  buildSchedule,
-  buildTokens,
-  matchViolation,
-  NOW,
-  PREMIUM,
-} from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { buildCollections, buildSchedule, buildTokens, NOW, PREMIUM } from '../support/records';
 
 const VALUES = {
   name: 'Reading',

@@ -1,6 +1,7 @@
 import type { Collections, LockedEntry } from '@/domain/records';
 import { applyPendingRemovals, applyPick, getLockedTokens } from '@/domain/selection';
 
+import { matchViolation } from '../support/matchViolation';
 import {
   APP_A,
   APP_B,
@@ -12,20 +13,22 @@ import {
   buildSelection,
   buildSettings,
   getIsoToday,
-  matchViolation,
   NOW,
   WEBSITE,
 } from '../support/records';
 
 /** Returns collections with `APP_A` locked long ago and `APP_B` as described by `entry`. */
-function buildWithEntry(entry: Partial<LockedEntry>, overrides: Partial<Collections> = {}) {
+function buildCollectionsWithEntry(
+  entry: Partial<LockedEntry>,
+  overrides: Partial<Collections> = {},
+) {
   const selection = buildSelection([buildEntry(APP_A), buildEntry(APP_B, entry)]);
   return buildCollections({ selection, ...overrides });
 }
 
 describe('a pick', () => {
   test('appends added entries after the existing ones, each once', () => {
-    const selection = applyPick(buildWithEntry({}), [APP_C, APP_B, APP_C, APP_A], NOW);
+    const selection = applyPick(buildCollectionsWithEntry({}), [APP_C, APP_B, APP_C, APP_A], NOW);
 
     expect(selection.entries).toEqual([
       buildEntry(APP_A),
@@ -35,7 +38,7 @@ describe('a pick', () => {
   });
 
   test('counts neither websites nor pending removals as selected apps', () => {
-    expect(applyPick(buildWithEntry({}), [APP_A, WEBSITE], NOW)).toMatchObject({
+    expect(applyPick(buildCollectionsWithEntry({}), [APP_A, WEBSITE], NOW)).toMatchObject({
       appCount: 1,
       selectionToken: JSON.stringify([APP_A, WEBSITE]),
     });
@@ -56,19 +59,19 @@ describe('a pick', () => {
   });
 
   test('keeps a deselected app as a pending removal', () => {
-    expect(applyPick(buildWithEntry({}), [APP_A], NOW).entries[1]).toEqual(
+    expect(applyPick(buildCollectionsWithEntry({}), [APP_A], NOW).entries[1]).toEqual(
       buildEntry(APP_B, { deselectedDate: '2026-03-11' }),
     );
   });
 
   test('does not postpone an earlier pending removal', () => {
-    const collections = buildWithEntry({ deselectedDate: '2026-03-10' });
+    const collections = buildCollectionsWithEntry({ deselectedDate: '2026-03-10' });
 
     expect(applyPick(collections, [APP_A], NOW).entries[1]?.deselectedDate).toBe('2026-03-10');
   });
 
   test('cancels the removal of a reselected app and keeps its addedAt', () => {
-    const collections = buildWithEntry({ deselectedDate: '2026-03-11' });
+    const collections = buildCollectionsWithEntry({ deselectedDate: '2026-03-11' });
 
     expect(applyPick(collections, [APP_A, APP_B], NOW).entries[1]).toEqual(buildEntry(APP_B));
   });
@@ -76,7 +79,7 @@ describe('a pick', () => {
 
 describe('deselecting at 10:00', () => {
   function deselectApp(addedTime: string, overrides: Partial<Collections>) {
-    const collections = buildWithEntry({ addedAt: getIsoToday(addedTime) }, overrides);
+    const collections = buildCollectionsWithEntry({ addedAt: getIsoToday(addedTime) }, overrides);
     return getLockedTokens(applyPick(collections, [APP_A], NOW));
   }
 
@@ -122,7 +125,7 @@ describe('deselecting at 10:00', () => {
 
 describe('a pending removal on 2026-03-11', () => {
   test('is applied when it was deselected yesterday', () => {
-    const collections = buildWithEntry({ deselectedDate: '2026-03-10' });
+    const collections = buildCollectionsWithEntry({ deselectedDate: '2026-03-10' });
 
     expect(getLockedTokens(applyPendingRemovals(collections, NOW))).toEqual([APP_A]);
   });
@@ -133,7 +136,7 @@ describe('a pending removal on 2026-03-11', () => {
     ['during a focus session', '2026-03-10', { focusSessions: [buildFocusSession()] }],
     ['during a schedule', '2026-03-10', { schedules: [buildSchedule('21:30', '11:00')] }],
   ])('stays locked %s', (_description, deselectedDate, overrides) => {
-    const collections = buildWithEntry({ deselectedDate }, overrides);
+    const collections = buildCollectionsWithEntry({ deselectedDate }, overrides);
 
     expect(getLockedTokens(applyPendingRemovals(collections, NOW))).toEqual([APP_A, APP_B]);
   });

@@ -1,6 +1,7 @@
 import type { Collections } from '@/domain/records';
 import { createUnlock, reconcileUnlocks } from '@/domain/unlock';
 
+import { matchViolation } from '../support/matchViolation';
 import {
   APP_A,
   APP_B,
@@ -14,7 +15,6 @@ import {
   buildUnlock,
   getIsoToday,
   getTimeToday,
-  matchViolation,
   NOW,
 } from '../support/records';
 

@@ -24,12 +24,12 @@ function createSchedule({ day, ...schedule }) {
   return { ...schedule, ranges: ranges.filter((range) => range.start < range.end) };
 }
 
-function createNumberedSchedule(number) {
+function createNumberedSchedule(scheduleNumber) {
   return createSchedule({
-    name: `Schedule ${number}`,
+    name: `Schedule ${scheduleNumber}`,
     day: 0,
     startMin: 0,
-    endMin: number,
+    endMin: scheduleNumber,
     tokens: ['app:s'],
   });
 }
@@ -75,9 +75,8 @@ function createStepHandlers(screenTime, clock) {
 }
 
 function describeShield({ kind, name, remainingLives }) {
-  return { restriction: name, livesRemaining: `${remainingLives} lives`, noLives: 'no lives' }[
-    kind
-  ];
+  if (kind === 'restriction') return name;
+  return kind === 'noLives' ? 'no lives' : `${remainingLives} lives`;
 }
 
 async function runSteps(steps) {

@@ -3,7 +3,8 @@ import { saveSelection } from '@/store/actions/selection';
 import { selectActiveUnlock, selectIsAuthorized } from '@/store/selectors';
 
 import { launchOnboardedStore, type StoreHarness } from '../support/launchStore';
-import { APP_A, LOCKED_TOKENS, matchViolation, UNSELECTED_APP } from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { APP_A, LOCKED_TOKENS, UNSELECTED_APP } from '../support/records';
 import { saveDailySchedule, spendLives, startSession, unlockApp } from '../support/storeActions';
 
 let app: StoreHarness;

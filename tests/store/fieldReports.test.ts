@@ -1,15 +1,10 @@
-// Faults that users and developers of other app blockers have reported in public.
+// Regression tests for known bugs of similar apps.
 import { saveSelection } from '@/store/actions/selection';
 import { selectIsAuthorized, selectIsPremium, selectRestriction } from '@/store/selectors';
 
 import { launchOnboardedStore, type StoreHarness } from '../support/launchStore';
-import {
-  APP_A,
-  buildTokens,
-  LOCKED_TOKENS,
-  matchViolation,
-  UNSELECTED_APP,
-} from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { APP_A, buildTokens, LOCKED_TOKENS, UNSELECTED_APP } from '../support/records';
 import {
   buyPremium,
   saveDailySchedule,

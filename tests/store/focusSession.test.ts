@@ -1,7 +1,8 @@
 import { cancelFocusSession } from '@/store/actions/focusSession';
 
 import { launchOnboardedStore, type StoreHarness } from '../support/launchStore';
-import { APP_A, APP_B, APP_C, LOCKED_TOKENS, matchViolation } from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { APP_A, APP_B, APP_C, LOCKED_TOKENS } from '../support/records';
 import { buyPremium, startSession, unlockApp } from '../support/storeActions';
 
 let app: StoreHarness;
@@ -19,7 +20,7 @@ test('ends the active unlock without a refund', async () => {
   expect(app.remainingLives).toBe(2);
 });
 
-test('does not resume that unlock after a cancellation', async () => {
+test('does not resume the ended unlock after a cancellation', async () => {
   await app.dispatch(unlockApp());
   await app.dispatch(startSession());
 

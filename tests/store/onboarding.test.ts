@@ -5,7 +5,8 @@ import { skipAppSelection } from '@/store/actions/settings';
 import { selectIsAuthorized } from '@/store/selectors';
 
 import { launchStore, type StoreHarness } from '../support/launchStore';
-import { LOCKED_TOKENS, matchViolation } from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { LOCKED_TOKENS } from '../support/records';
 import { saveDailySchedule } from '../support/storeActions';
 
 let app: StoreHarness;
@@ -22,7 +23,7 @@ test('stores nothing before the first action', () => {
   expect(app.services.storage.values.size).toBe(0);
 });
 
-test.each(AUTHORIZATION_ERROR_CODES)('passes on the authorization failure %s', async (code) => {
+test.each(AUTHORIZATION_ERROR_CODES)('rejects with the authorization failure %s', async (code) => {
   app.services.screenTime.setAuthorizationError(code);
 
   await expect(app.dispatch(requestAuthorization())).rejects.toMatchObject({ code });

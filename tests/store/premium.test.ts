@@ -6,7 +6,8 @@ import type { AppThunk } from '@/store/createAppStore';
 import { selectIsPremium } from '@/store/selectors';
 
 import { launchOnboardedStore, waitForIdle, type StoreHarness } from '../support/launchStore';
-import { APP_A, getTimeToday, LOCKED_TOKENS, matchViolation, PREMIUM } from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { APP_A, getTimeToday, LOCKED_TOKENS, PREMIUM } from '../support/records';
 import { buyPremium, saveDailySchedule, startSession, unlockApp } from '../support/storeActions';
 
 let app: StoreHarness;
@@ -132,7 +133,7 @@ test('applies a refund that directly follows its purchase', async () => {
   expect(app.select(selectIsPremium)).toBe(false);
 });
 
-test('adopts a purchase that arrived while the storage could not be read', async () => {
+test('saves a purchase that arrived while the storage could not be read', async () => {
   app.services.storage.failNextRead();
   await app.launch();
   app.services.billing.completePurchase();
@@ -144,7 +145,7 @@ test('adopts a purchase that arrived while the storage could not be read', async
   expect(app.select(selectIsPremium)).toBe(true);
 });
 
-describe('a buyer', () => {
+describe('a premium user', () => {
   beforeEach(() => app.dispatch(buyPremium()));
 
   test('keeps premium when the entitlement request fails', async () => {

@@ -5,14 +5,8 @@ import { resetAllData } from '@/store/actions/storage';
 import { selectIsPremium } from '@/store/selectors';
 
 import { launchOnboardedStore, waitForIdle, type StoreHarness } from '../support/launchStore';
-import {
-  APP_A,
-  APP_B,
-  APP_C,
-  LOCKED_TOKENS,
-  matchViolation,
-  UNSELECTED_APP,
-} from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { APP_A, APP_B, APP_C, LOCKED_TOKENS, UNSELECTED_APP } from '../support/records';
 import { buyPremium, saveDailySchedule, startSession, unlockApp } from '../support/storeActions';
 
 let app: StoreHarness;
@@ -24,12 +18,17 @@ beforeEach(async () => {
   await app.dispatch(unlockApp(APP_A));
 });
 
-test('removes every key, backups included, and returns to onboarding', async () => {
+test('removes every key, backups included', async () => {
   app.services.storage.values.set('thrice.backup.unlocks.1', '{');
 
   await app.dispatch(resetAllData());
 
   expect([...app.services.storage.values.keys()]).toEqual([]);
+});
+
+test('returns to onboarding with empty records', async () => {
+  await app.dispatch(resetAllData());
+
   expect(app.collections).toMatchObject({
     unlocks: [],
     schedules: [],

@@ -2,13 +2,8 @@ import { changeSchedule } from '@/store/actions/schedule';
 import { selectActiveUnlock, selectRestriction } from '@/store/selectors';
 
 import { launchOnboardedStore, type StoreHarness } from '../support/launchStore';
-import {
-  APP_A,
-  getIsoToday,
-  LOCKED_TOKENS,
-  matchViolation,
-  UNSELECTED_APP,
-} from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { APP_A, getIsoToday, LOCKED_TOKENS, UNSELECTED_APP } from '../support/records';
 import { saveDailySchedule, unlockApp } from '../support/storeActions';
 
 const WITH_OWN_SELECTION = [...LOCKED_TOKENS, UNSELECTED_APP];

@@ -31,10 +31,10 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
 
   describe.each([['missing', () => values.delete(key)], ...malformedValues])(
     'when it is %s',
-    (_description, damageValue) => {
+    (_description, corruptValue) => {
       test('is reported, and the other collections load unchanged', async () => {
         const expectedCollections = { ...app.collections, [name]: expect.anything() };
-        damageValue();
+        corruptValue();
 
         await app.launch();
 
@@ -44,7 +44,7 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
 
       test('overwrites no other key', async () => {
         const otherEntries = [...values].filter(([otherKey]) => otherKey !== key);
-        damageValue();
+        corruptValue();
 
         await app.launch();
 
@@ -52,7 +52,7 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
       });
 
       test('keeps the locks, the lives and the level through two launches', async () => {
-        damageValue();
+        corruptValue();
 
         await app.launch();
         await app.launch();
@@ -66,8 +66,8 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
 
   test.each(malformedValues)(
     'is kept under a backup key when it is %s',
-    async (_description, damageValue) => {
-      damageValue();
+    async (_description, corruptValue) => {
+      corruptValue();
       const malformedText = values.get(key);
 
       await app.launch();

@@ -1,7 +1,7 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import { createFakeServices } from '@/dev/fakeServices';
 
-// Never edit this fixture: it stands for the data on users' phones. It shows a process
+// Never edit this fixture: it represents the data on users' phones. It shows a process
 // that ended directly after a focus session started, so the last unlock is still active.
 import fixture from '../fixtures/storageVersion1.json';
 import { launchStore, type StoreHarness } from '../support/launchStore';

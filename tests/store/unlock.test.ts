@@ -2,7 +2,8 @@ import { cancelUnlockAttempt, endUnlock } from '@/store/actions/unlock';
 import { selectActiveUnlock } from '@/store/selectors';
 
 import { launchOnboardedStore, type StoreHarness } from '../support/launchStore';
-import { APP_A, APP_B, APP_C, LOCKED_TOKENS, matchViolation } from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { APP_A, APP_B, APP_C, LOCKED_TOKENS } from '../support/records';
 import { saveDailySchedule, spendLives, unlockApp } from '../support/storeActions';
 
 let app: StoreHarness;

@@ -3,7 +3,8 @@ import { discardUnreadableSchedules } from '@/store/actions/schedule';
 import { saveSelection } from '@/store/actions/selection';
 
 import { launchOnboardedStore, type StoreHarness } from '../support/launchStore';
-import { APP_A, LOCKED_TOKENS, matchViolation, UNSELECTED_APP } from '../support/records';
+import { matchViolation } from '../support/matchViolation';
+import { APP_A, LOCKED_TOKENS, UNSELECTED_APP } from '../support/records';
 import { saveDailySchedule, unlockApp } from '../support/storeActions';
 
 let app: StoreHarness;

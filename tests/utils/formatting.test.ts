@@ -47,13 +47,18 @@ test.each([
   expect(formatCountdown(durationSec)).toBe(expected);
 });
 
-test.each([
+describe.each([
   [0, '0 min', '0 minutes'],
   [60, '1h', '1 hour'],
   [121, '2h 1m', '2 hours 1 minute'],
-])('formats %i minutes as %s and %s', (durationMin, expectedShort, expectedLong) => {
-  expect(formatShortDuration(durationMin)).toBe(expectedShort);
-  expect(formatDuration(durationMin)).toBe(expectedLong);
+])('a duration of %i minutes', (durationMin, expectedShort, expectedLong) => {
+  test(`has the short form ${expectedShort}`, () => {
+    expect(formatShortDuration(durationMin)).toBe(expectedShort);
+  });
+
+  test(`has the long form ${expectedLong}`, () => {
+    expect(formatDuration(durationMin)).toBe(expectedLong);
+  });
 });
 
 test.each([
