@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerRootComponent } from 'expo';
+import { registerRootComponent, reloadAppAsync } from 'expo';
+import { getCalendars } from 'expo-localization';
 import * as ExpoNotifications from 'expo-notifications';
 import { createElement } from 'react';
 
@@ -11,6 +12,7 @@ import { createBilling } from '@/services/ios/billing';
 import { device } from '@/services/ios/device';
 import { createNotifications } from '@/services/ios/notifications';
 import { createScreenTime } from '@/services/ios/screenTime';
+import { reloadOnTimeZoneChange } from '@/services/ios/timeZone';
 import type { Services } from '@/services/services';
 import { systemClock } from '@/services/systemClock';
 
@@ -28,4 +30,5 @@ const services: Services = {
   AppName,
 };
 
+reloadOnTimeZoneChange(services, () => getCalendars()[0].timeZone, reloadAppAsync);
 registerRootComponent(() => createElement(App, { services }));
