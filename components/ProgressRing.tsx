@@ -1,4 +1,4 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -6,11 +6,14 @@ import Animated, {
   useAnimatedProps,
   withTiming,
 } from 'react-native-reanimated';
-import { Circle, Defs, G, RadialGradient, Stop, Svg } from 'react-native-svg';
+import { Circle, G, Svg } from 'react-native-svg';
 
 import { colors } from '@/constants/colors';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** Wider translucent arcs form the glow; a blur filter would be recomputed on every frame. */
+const GLOW_WIDTH_RATIOS = [1.4, 1.8, 2.3, 2.9, 3.6];
 
 interface ProgressRingProps {
   size: number;
@@ -31,11 +34,9 @@ export function ProgressRing({
   transitionMs = 0,
   children,
 }: ProgressRingProps): ReactElement {
-  const glowId = useId();
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
-  const glowSpread = strokeWidth * 1.8;
-  const outerRadius = radius + glowSpread;
+  const outerRadius = radius + (strokeWidth * Math.max(...GLOW_WIDTH_RATIOS)) / 2;
 
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: withTiming(circumference * (1 - progress), {
@@ -45,39 +46,33 @@ export function ProgressRing({
       reduceMotion: ReduceMotion.Never,
     }),
   }));
-  const arcProps = { r: radius, strokeDasharray: [circumference, circumference], animatedProps };
+  const arcProps = {
+    r: radius,
+    stroke: color,
+    strokeDasharray: [circumference, circumference],
+    animatedProps,
+  };
 
   return (
     <View style={[styles.container, { width: size, height: size }]}>
       {/* On iOS an Svg ignores its own pointerEvents, and the glow overlaps nearby controls. */}
       <View style={styles.ring}>
         <Svg width={outerRadius * 2} height={outerRadius * 2}>
-          <Defs>
-            <RadialGradient
-              id={glowId}
-              gradientUnits="userSpaceOnUse"
-              cx={0}
-              cy={0}
-              r={outerRadius}
-            >
-              <Stop
-                offset={(radius - glowSpread) / outerRadius}
-                stopColor={color}
-                stopOpacity={0}
-              />
-              <Stop offset={radius / outerRadius} stopColor={color} stopOpacity={0.28} />
-              <Stop offset={1} stopColor={color} stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <G fill="none" transform={`translate(${outerRadius} ${outerRadius}) rotate(-90)`}>
+          <G
+            fill="none"
+            strokeLinecap="round"
+            transform={`translate(${outerRadius} ${outerRadius}) rotate(-90)`}
+          >
             <Circle r={radius} stroke={colors.fill} strokeWidth={strokeWidth} />
-            <AnimatedCircle {...arcProps} stroke={`url(#${glowId})`} strokeWidth={glowSpread * 2} />
-            <AnimatedCircle
-              {...arcProps}
-              stroke={color}
-              strokeWidth={strokeWidth}
-              strokeLinecap="round"
-            />
+            {GLOW_WIDTH_RATIOS.map((ratio) => (
+              <AnimatedCircle
+                key={ratio}
+                {...arcProps}
+                strokeWidth={strokeWidth * ratio}
+                strokeOpacity={0.03}
+              />
+            ))}
+            <AnimatedCircle {...arcProps} strokeWidth={strokeWidth} />
           </G>
         </Svg>
       </View>

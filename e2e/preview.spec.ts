@@ -57,3 +57,12 @@ test('keeps the locks after a reload', async ({ page, preview }) => {
 
   await expect(preview.shield).toContainText('3 unlocks left today');
 });
+
+test('keeps the draft when the picker is reloaded', async ({ app, preview }) => {
+  await app.pressButtons('Continue', 'Continue', 'Continue', 'Choose apps');
+  await preview.getPickerRow('Loop').click();
+
+  await preview.picker.getByRole('button', { name: 'Reload' }).click();
+
+  await expect(preview.getPickerRow('Loop')).toBeChecked();
+});

@@ -60,9 +60,8 @@ export const AppTile = memo(function AppTile({
         style={[styles.icon, { width: iconSize, height: iconSize }]}
       >
         <View style={isDimmed && !unlock && styles.dimmed}>
-          <AppIcon token={token} size={unlock ? iconSize * 0.58 : iconSize} />
+          <AppIcon token={token} size={unlock ? iconSize * 0.68 : iconSize} />
         </View>
-        {unlock && <UnlockCountdown unlock={unlock} size={iconSize * 1.1} />}
         {isLocked && (
           <View style={[styles.badge, { padding: iconSize * 0.07 }]}>
             <Icon name="lock" size={Math.round(iconSize * 0.19)} color={colors.label} />
@@ -78,7 +77,8 @@ export const AppTile = memo(function AppTile({
           align="center"
         />
       </View>
-      {isPendingRemoval(entry) && (
+      {unlock && <UnlockCountdown unlock={unlock} iconSize={iconSize} />}
+      {!unlock && isPendingRemoval(entry) && (
         <AppText variant="footnote" color={colors.warning} isCompact>
           Leaving
         </AppText>

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
-import { radius } from '@/constants/spacing';
-import { fonts } from '@/constants/typography';
 import type { Unlock } from '@/domain/records';
 import { useCountdown } from '@/hooks/useCountdown';
 import { formatCountdown } from '@/utils/formatDuration';
@@ -14,36 +12,34 @@ import { ProgressRing } from '../ProgressRing';
 
 interface UnlockCountdownProps {
   unlock: Unlock;
-  size: number;
+  iconSize: number;
 }
 
-export function UnlockCountdown({ unlock, size }: UnlockCountdownProps): ReactElement {
+/** A ring around a tile's icon, and the remaining time below its name. */
+export function UnlockCountdown({ unlock, iconSize }: UnlockCountdownProps): ReactElement {
   const remainingSec = useCountdown(unlock.endsAt, millisecondsInSecond);
   const durationMs = Date.parse(unlock.endsAt) - Date.parse(unlock.startedAt);
   const progress = Math.min((remainingSec * millisecondsInSecond) / durationMs, 1);
 
   return (
-    <View style={styles.countdown}>
-      <ProgressRing size={size} strokeWidth={4} progress={progress} color={colors.success} />
-      <View style={styles.label}>
-        <AppText variant="footnote" color={colors.background} isCompact style={styles.time}>
-          {formatCountdown(remainingSec)}
-        </AppText>
+    <>
+      <View style={[styles.ring, { height: iconSize }]}>
+        <ProgressRing
+          size={iconSize * 1.14}
+          strokeWidth={4}
+          progress={progress}
+          color={colors.success}
+        />
       </View>
-    </View>
+      <AppText variant="captionStrong" color={colors.success} isCompact style={styles.time}>
+        {formatCountdown(remainingSec)}
+      </AppText>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  countdown: { position: 'absolute', alignItems: 'center' },
-  label: {
-    position: 'absolute',
-    bottom: -4,
-    paddingHorizontal: 5,
-    borderRadius: radius.full,
-    borderWidth: 2,
-    borderColor: colors.background,
-    backgroundColor: colors.success,
-  },
-  time: { fontFamily: fonts.bold, fontVariant: ['tabular-nums'] },
+  ring: { position: 'absolute', top: 0, justifyContent: 'center', pointerEvents: 'none' },
+  // Takes part of the gap between rows, so that the pyramid barely moves.
+  time: { marginTop: -2, marginBottom: -8, fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,9 @@
 import { test } from './fixtures';
-import { createSchedule, MORNING_FOCUS, PREMIUM, WORK_MODE } from '../support/collections';
+import { buildSchedule } from '@/tests/support/records';
 
-const EVENING = createSchedule('Evening Wind Down', MORNING_FOCUS.days, 21.5, 6);
+import { MORNING_FOCUS, PREMIUM, WORK_MODE } from '../support/collections';
+
+const EVENING = buildSchedule('21:30', '06:00', { id: 'evening', name: 'Evening Wind Down' });
 
 test('list and editor', async ({ app, captureScreen }) => {
   const schedules = [WORK_MODE, MORNING_FOCUS, { ...EVENING, enabled: false }];
@@ -21,7 +23,10 @@ test('list and editor', async ({ app, captureScreen }) => {
 });
 
 test('longest text', async ({ app, captureScreen }) => {
-  const schedule = createSchedule('WWWWWWWWWWWWWW MMMMMMMMMMMMM 📚', [0, 1, 2, 3, 4, 6], 10, 9.75);
+  const schedule = buildSchedule('10:00', '09:45', {
+    name: 'WWWWWWWWWWWWWW MMMMMMMMMMMMM 📚',
+    days: [0, 1, 2, 3, 4, 6],
+  });
   await app.loadSampleData({}, { schedules: [{ ...schedule, appSelectionToken: '[]' }] });
   await captureScreen('schedules-longest-home');
   await app.openTab('Schedules');

@@ -11,7 +11,3 @@ export const MORNING_FOCUS = buildSchedule('06:00', '09:00', {
   id: 'morning',
   name: 'Morning Focus',
 });
-
-export function createSchedule(name, days, startHour, endHour) {
-  return { ...WORK_MODE, id: name, name, days, startMin: startHour * 60, endMin: endHour * 60 };
-}
