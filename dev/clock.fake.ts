@@ -10,9 +10,10 @@ interface Timer {
 
 /** A clock that moves only through `advance` and `setTime`. */
 export class FakeClock implements Clock {
+  isAppSuspended = false;
+
   private timeMs: number;
   private monotonicMs = 0;
-  private isAppSuspended = false;
   private readonly appTimers = new Set<Timer>();
   private readonly systemTimers = new Set<Timer>();
   private readonly changes = new Emitter();

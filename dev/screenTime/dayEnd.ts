@@ -4,7 +4,7 @@ import type { FakeClock } from '../clock.fake';
 import { Emitter } from '../emitter';
 import { getNextDailyTime, MIDNIGHT_MIN } from './activityMonitor.fake';
 
-/** Returns an emitter that fires at each midnight of `clock` and on each clock jump. */
+/** Returns an emitter that fires at each midnight and clock jump, unless the app is suspended. */
 export function createDayEndEmitter(clock: FakeClock): Emitter {
   const emitter = new Emitter();
   let cancelTimer: Unsubscribe;
@@ -16,7 +16,7 @@ export function createDayEndEmitter(clock: FakeClock): Emitter {
   function emitDayEnd(): void {
     cancelTimer();
     setMidnightTimer();
-    emitter.emit();
+    if (!clock.isAppSuspended) emitter.emit();
   }
 
   setMidnightTimer();
