@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { AuthorizationBanner } from '@/components/AuthorizationBanner';
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
+import { useDiscardPrompt } from '@/components/overlay/useDiscardPrompt';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { LockedAppList } from '@/components/selection/LockedAppList';
@@ -20,6 +21,7 @@ export function AppPickerScreen({ navigation }: RootScreenProps<'AppPicker'>): R
   const { pickApps, hasDraft, discardDraft, errorMessage } = useSelectionEditor(() =>
     navigation.popTo('Tabs', { screen: 'Home' }),
   );
+  useDiscardPrompt(hasDraft, selectSelection);
 
   return (
     <Screen

@@ -5,12 +5,12 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
 import { Button } from '@/components/Button';
+import { useDiscardPrompt } from '@/components/overlay/useDiscardPrompt';
 import { AppsField } from '@/components/schedules/AppsField';
 import { DaysField } from '@/components/schedules/DaysField';
 import { NameField } from '@/components/schedules/NameField';
 import { TemplateOptions } from '@/components/schedules/TemplateOptions';
 import { TimeRangeField } from '@/components/schedules/TimeRangeField';
-import { useDiscardPrompt } from '@/components/schedules/useDiscardPrompt';
 import { useScheduleChange } from '@/components/schedules/useScheduleChange';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -47,7 +47,7 @@ export function ScheduleEditorScreen({
     mode: 'onChange',
   });
   const { isDirty } = useFormState({ control });
-  useDiscardPrompt(id, isDirty);
+  useDiscardPrompt(isDirty, selectSchedules);
   const applyChange = useScheduleChange((change) =>
     navigation.navigate('ScheduleChallenge', { change }),
   );

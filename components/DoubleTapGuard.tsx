@@ -1,25 +1,36 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
 interface DoubleTapGuardProps extends ViewProps {
-  stepIndex: number;
+  stepIndex?: number;
+  durationMs?: number;
 }
 
 /**
- * Ignores touches briefly after it mounts or `stepIndex` changes, so that the second tap of a double
+ * Intercepts touches briefly after it mounts or `stepIndex` changes, so that the second tap of a double
  * tap cannot press the button that replaced the first one.
  */
-export function DoubleTapGuard({ stepIndex, ...viewProps }: DoubleTapGuardProps): ReactElement {
+export function DoubleTapGuard({
+  stepIndex = 0,
+  durationMs = DOUBLE_TAP_INTERVAL_MS,
+  children,
+  ...viewProps
+}: DoubleTapGuardProps): ReactElement {
   const [enabledStepIndex, setEnabledStepIndex] = useState<number | null>(null);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setEnabledStepIndex(stepIndex), DOUBLE_TAP_INTERVAL_MS);
+    const timeoutId = setTimeout(() => setEnabledStepIndex(stepIndex), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [stepIndex]);
+  }, [durationMs, stepIndex]);
 
   return (
-    <View pointerEvents={enabledStepIndex === stepIndex ? 'auto' : 'box-only'} {...viewProps} />
+    <View collapsable={false} {...viewProps}>
+      {children}
+      {enabledStepIndex !== stepIndex && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
   );
 }

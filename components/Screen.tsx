@@ -24,7 +24,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
-  stepIndex = 0,
+  stepIndex,
   glowColor = colors.accent,
   isScrollable = true,
   children,

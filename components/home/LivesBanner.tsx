@@ -10,12 +10,7 @@ import { getTierName, MAX_LEVEL } from '@/domain/focusFire';
 import type { IsoDateTime } from '@/domain/records';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import {
-  selectCurrentDate,
-  selectFocusFire,
-  selectRemainingLives,
-  selectRestriction,
-} from '@/store/selectors';
+import { selectCurrentDate, selectFocusFire, selectRemainingLives } from '@/store/selectors';
 import { formatCount } from '@/utils/formatCount';
 import { formatDuration } from '@/utils/formatDuration';
 
@@ -29,19 +24,13 @@ export function LivesBanner(): ReactElement {
   const isShortScreen = useIsShortScreen();
   const currentDate = useSelector(selectCurrentDate);
   const remainingLives = useSelector(selectRemainingLives);
-  const restriction = useSelector(selectRestriction);
   const { level, tierName } = useSelector(selectFocusFire);
 
   const midnight = getNextMidnight(parseDateKey(currentDate)).toISOString();
-  const isRestrictedAtMidnight =
-    restriction !== null &&
-    (restriction.unlocksResumeAt === null || restriction.unlocksResumeAt > midnight);
 
   function getHint(): string | ReactElement {
-    if (remainingLives === 0 && !isRestrictedAtMidnight) {
-      return <RefillCountdown endsAt={midnight} />;
-    }
     if (resumeMessage) return resumeMessage;
+    if (remainingLives === 0) return <RefillCountdown endsAt={midnight} />;
     const goal = level === MAX_LEVEL ? `stay ${tierName}` : `reach ${getTierName(level + 1)}`;
     return `Keep one until midnight to ${goal}`;
   }

@@ -35,6 +35,7 @@ export function TileSheet({ token }: TileSheetProps): ReactElement | null {
 
   if (!violation) return null;
   const reason = getViolationMessage(violation);
+  const delayMessage = `${resumeMessage ?? 'Your hearts refill at midnight'}.`;
 
   switch (violation.code) {
     case 'alreadyUnlocked':
@@ -48,9 +49,9 @@ export function TileSheet({ token }: TileSheetProps): ReactElement | null {
         />
       );
     case 'noLives':
-      return <MessageSheet icon="moon" title={reason} message="Your hearts refill at midnight." />;
+      return <MessageSheet icon="moon" title={reason} message={delayMessage} />;
     case 'restricted':
-      return <MessageSheet icon="lock" title={reason} message={`${resumeMessage}.`} />;
+      return <MessageSheet icon="lock" title={reason} message={delayMessage} />;
     default:
       return <MessageSheet icon="alert-triangle" title="Unlocks are paused" message={reason} />;
   }

@@ -1,17 +1,20 @@
 import { useSelector } from 'react-redux';
 
+import { getNextMidnight, parseDateKey } from '@/domain/dateKey';
 import { useRegion } from '@/hooks/useRegion';
-import { selectCurrentDate, selectRestriction } from '@/store/selectors';
+import { selectCurrentDate, selectHasLives, selectRestriction } from '@/store/selectors';
 import { formatUpcomingTime } from '@/utils/formatTime';
 
-/** Returns when unlocks return after the active restriction, or null when none is active. */
+/** Returns when unlocks return, or null unless a restriction is what delays them longest. */
 export function useResumeMessage(): string | null {
   const region = useRegion();
   const currentDate = useSelector(selectCurrentDate);
   const restriction = useSelector(selectRestriction);
+  const hasLives = useSelector(selectHasLives);
 
   if (!restriction) return null;
   if (!restriction.unlocksResumeAt) return 'Your schedules cover the whole week';
-  const time = formatUpcomingTime(new Date(restriction.unlocksResumeAt), currentDate, region);
-  return `You can unlock again at ${time}`;
+  const resumeTime = new Date(restriction.unlocksResumeAt);
+  if (!hasLives && resumeTime <= getNextMidnight(parseDateKey(currentDate))) return null;
+  return `You can unlock again at ${formatUpcomingTime(resumeTime, currentDate, region)}`;
 }

@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 
 import { OverlayContext, type Overlay } from '@/context/OverlayContext';
 import { playHaptic } from '@/utils/haptics';
 
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Sheet } from './Sheet';
 import { Toast, type ToastContent } from './Toast';
 
@@ -31,9 +32,13 @@ export function OverlayProvider({ children }: OverlayProviderProps): ReactElemen
 
   return (
     <OverlayContext value={overlay}>
-      <View aria-hidden={sheetContent !== null} collapsable={false} style={styles.content}>
+      <DoubleTapGuard
+        stepIndex={sheetContent ? 1 : 0}
+        aria-hidden={sheetContent !== null}
+        style={styles.content}
+      >
         {children}
-      </View>
+      </DoubleTapGuard>
       {sheetContent && <Sheet onClose={overlay.closeSheet}>{sheetContent}</Sheet>}
       {toastContent && <Toast content={toastContent} onClose={() => setToastContent(null)} />}
     </OverlayContext>

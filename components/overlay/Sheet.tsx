@@ -16,7 +16,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 
+import { DoubleTapGuard } from '../DoubleTapGuard';
+
 const DISMISS_DISTANCE = 70;
+/** Longer than a slow double tap, because a sheet can confirm something that cannot be undone. */
+const INPUT_DELAY_MS = 500;
 
 interface SheetProps {
   onClose: () => void;
@@ -49,29 +53,31 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.backdrop]}
     >
-      <Pressable accessible={false} onPress={onClose} style={styles.dismissArea} />
-      <Animated.View entering={SlideInDown.duration(260)} style={styles.heightLimit}>
-        <Animated.View style={[styles.sheet, dragStyle]}>
-          <GestureDetector gesture={dragGesture}>
-            <View style={styles.handleArea}>
-              <View style={styles.handle} />
-            </View>
-          </GestureDetector>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom }]}
-          >
-            {children}
-          </ScrollView>
+      <DoubleTapGuard durationMs={INPUT_DELAY_MS} style={styles.fill}>
+        <Pressable accessible={false} onPress={onClose} style={styles.fill} />
+        <Animated.View entering={SlideInDown.duration(260)} style={styles.heightLimit}>
+          <Animated.View style={[styles.sheet, dragStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <View style={styles.handleArea}>
+                <View style={styles.handle} />
+              </View>
+            </GestureDetector>
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={[styles.content, { paddingBottom }]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
         </Animated.View>
-      </Animated.View>
+      </DoubleTapGuard>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.backdrop, overflow: 'hidden' },
-  dismissArea: { flex: 1 },
+  fill: { flex: 1 },
   heightLimit: { maxHeight: '90%' },
   sheet: {
     flexShrink: 1,

@@ -70,3 +70,11 @@ test('reopens the picker with the refused draft', async () => {
 
   expect(services.screenTime.lastInitialTokens).toHaveLength(52);
 });
+
+test('asks before Back discards a refused draft', async () => {
+  await pickApps(services, getSampleAppIds(52));
+
+  await pressButtons('Back');
+
+  expect(getHeading('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
-
 import { HARD_PHRASES } from '@/domain/phrases';
-
 import { buildFocusSession, buildSelection, getIsoToday, PREMIUM } from '../support/records';
 import {
   advanceMinutes,

@@ -8,8 +8,8 @@ import { Repository } from '@/store/persistence/repository';
 
 import { buildCollections, NOW } from './records';
 
-/** Covers a screen transition and the double-tap guard, and is shorter than any toast. */
-const TRANSITION_DURATION_MS = 350;
+/** Covers a screen transition, and is shorter than any toast. */
+const TRANSITION_DURATION_MS = 100;
 
 // Animations and toasts run on these timers. The product's time is `services.clock`.
 jest.useFakeTimers({ doNotFake: ['performance', 'hrtime'] });

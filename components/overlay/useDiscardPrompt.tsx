@@ -3,26 +3,23 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { useOverlay } from '@/context/OverlayContext';
-import type { Schedule } from '@/domain/records';
 import type { RootState } from '@/store/createAppStore';
-import { selectSchedules } from '@/store/selectors';
 
-import { MessageSheet } from '../overlay/MessageSheet';
+import { MessageSheet } from './MessageSheet';
 
-/** Asks before the editor closes with edits, unless the schedule was saved since it opened. */
-export function useDiscardPrompt(scheduleId: string, hasEdits: boolean): void {
+/** Asks before an editor closes with edits, unless a save has changed its stored value. */
+export function useDiscardPrompt(
+  hasEdits: boolean,
+  selectStoredValue: (state: RootState) => unknown,
+): void {
   const navigation = useNavigation();
   const { showSheet } = useOverlay();
   const store = useStore<RootState>();
-
-  function findStoredSchedule(): Schedule | undefined {
-    return selectSchedules(store.getState()).find((schedule) => schedule.id === scheduleId);
-  }
-  const [initialSchedule] = useState(findStoredSchedule);
+  const [initialValue] = useState(() => selectStoredValue(store.getState()));
 
   usePreventRemove(hasEdits, ({ data }) => {
     const closeEditor = (): void => navigation.dispatch(data.action);
-    if (findStoredSchedule() !== initialSchedule) {
+    if (selectStoredValue(store.getState()) !== initialValue) {
       closeEditor();
       return;
     }
