@@ -7,6 +7,7 @@ export interface Overlay {
   showSheet(content: ReactElement): void;
   closeSheet(): void;
   showToast(message: string, tone: ToastTone): void;
+  closeToast(): void;
 }
 
 export const OverlayContext = createContext<Overlay | null>(null);

@@ -32,9 +32,11 @@ export function AppPyramid({ onUnlock }: AppPyramidProps): ReactElement {
   const isRestricted = useSelector(selectRestriction) !== null;
   const hasLives = useSelector(selectHasLives);
   const store = useStore<RootState>();
-  const { showSheet } = useOverlay();
+  const { showSheet, closeToast } = useOverlay();
 
   function handleTilePress(token: Token): void {
+    // The outcome of the previous unlock would read as this app's.
+    closeToast();
     if (selectUnlockViolation(store.getState(), token)) showSheet(<TileSheet token={token} />);
     else onUnlock(token);
   }

@@ -28,6 +28,7 @@ export function OverlayProvider({ children }: OverlayProviderProps): ReactElemen
       AccessibilityInfo.announceForAccessibility(message);
       setToastContent({ message, tone });
     },
+    closeToast: () => setToastContent(null),
   });
 
   return (
@@ -40,7 +41,7 @@ export function OverlayProvider({ children }: OverlayProviderProps): ReactElemen
         {children}
       </DoubleTapGuard>
       {sheetContent && <Sheet onClose={overlay.closeSheet}>{sheetContent}</Sheet>}
-      {toastContent && <Toast content={toastContent} onClose={() => setToastContent(null)} />}
+      {toastContent && <Toast content={toastContent} onClose={overlay.closeToast} />}
     </OverlayContext>
   );
 }

@@ -1,6 +1,6 @@
-import { test } from './fixtures';
 import { buildSchedule } from '@/tests/support/records';
 
+import { test } from './fixtures';
 import { MORNING_FOCUS, PREMIUM, WORK_MODE } from '../support/collections';
 
 const EVENING = buildSchedule('21:30', '06:00', { id: 'evening', name: 'Evening Wind Down' });

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+
 import { HARD_PHRASES } from '@/domain/phrases';
+
 import { buildFocusSession, buildSelection, getIsoToday, PREMIUM } from '../support/records';
 import {
   advanceMinutes,

@@ -92,3 +92,13 @@ describe('the drawn challenge type', () => {
     expect(screen.getByText('Type this exactly')).toBeOnTheScreen();
   });
 });
+
+test('hides the previous outcome when another unlock begins', async () => {
+  await launchOnboardedApp();
+  await unlockGlimpse();
+  const toast = screen.getByText('Unlocked. You can open it now.');
+
+  await pressButtons(/Loop/);
+
+  expect(toast).not.toBeOnTheScreen();
+});
