@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import * as actions from './actions';
 import * as commands from './commands';
+import { SYNC_METHOD_NAMES } from '../support/interruption';
 import { EVERY_DAY } from '../support/records';
 
 /** Generates results of `createStep`. A counterexample prints each as the call that created it. */
@@ -40,16 +41,7 @@ const durationSec = chooseByWeight<number>(
   [1, fc.integer({ min: 6, max: 72 }).map((hourCount) => hourCount * 3600)],
 );
 const clockOffsetMin = fc.constantFrom(-1, -4, -20, -180, -1440, 4, 180, 1440);
-const nativeMethodName = fc.constantFrom(
-  'getAuthorizationStatus',
-  'applyLocks',
-  'scheduleRelock',
-  'lift',
-  'endUnlock',
-  'publishFocusSession',
-  'publishSchedules',
-  'publishLives',
-);
+const nativeMethodName = fc.constantFrom('getAuthorizationStatus', ...SYNC_METHOD_NAMES);
 
 /** Actions that are one entry in the write queue. */
 const queuedAction = chooseByWeight(

@@ -1,10 +1,7 @@
 import type { FakeServices } from '@/dev/fakeServices';
 
-/** The storage and Screen Time methods whose effect outlives the process. */
-const EFFECT_METHODS = new Set<string | symbol>([
-  'setItem',
-  'removeItem',
-  'requestAuthorization',
+/** The Screen Time methods that `syncScreenTime` calls. */
+export const SYNC_METHOD_NAMES = [
   'applyLocks',
   'scheduleRelock',
   'lift',
@@ -12,6 +9,14 @@ const EFFECT_METHODS = new Set<string | symbol>([
   'publishFocusSession',
   'publishSchedules',
   'publishLives',
+] as const;
+
+/** The storage and Screen Time methods whose effect outlives the process. */
+const EFFECT_METHODS = new Set<string | symbol>([
+  'setItem',
+  'removeItem',
+  'requestAuthorization',
+  ...SYNC_METHOD_NAMES,
   'clearAll',
 ]);
 
