@@ -9,8 +9,8 @@ interface DoubleTapGuardProps extends ViewProps {
 }
 
 /**
- * Intercepts touches briefly after it mounts or `stepIndex` changes, so that the second tap of a double
- * tap cannot press the button that replaced the first one.
+ * Intercepts touches briefly after it mounts or `stepIndex` changes, so that the second tap of a
+ * double tap cannot press the button that replaced the first one.
  */
 export function DoubleTapGuard({
   stepIndex = 0,

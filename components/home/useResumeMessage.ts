@@ -5,7 +5,7 @@ import { useRegion } from '@/hooks/useRegion';
 import { selectCurrentDate, selectHasLives, selectRestriction } from '@/store/selectors';
 import { formatUpcomingTime } from '@/utils/formatTime';
 
-/** Returns when unlocks return, or null unless a restriction is what delays them longest. */
+/** Returns null when no restriction is active, or when it ends before spent lives refill. */
 export function useResumeMessage(): string | null {
   const region = useRegion();
   const currentDate = useSelector(selectCurrentDate);
